@@ -1,0 +1,40 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { layout } from '../styles';
+import type { ColorName } from '../theme';
+import { Text } from './Text';
+
+interface Props {
+  label: string;
+  /** Text, or an element such as a badge or a countdown. */
+  value: ReactNode;
+  /** Sets the value in tabular figures. */
+  figure?: boolean;
+  color?: ColorName;
+}
+
+export function Row({ label, value, figure, color }: Props) {
+  return (
+    <View accessible style={[layout.spread, styles.row]}>
+      <Text color="muted" style={layout.shrink}>
+        {label}
+      </Text>
+      {typeof value === 'object' ? (
+        value
+      ) : (
+        <Text
+          variant={figure ? 'figure' : 'strong'}
+          color={color}
+          style={styles.value}
+        >
+          {value}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { paddingVertical: 2 },
+  value: { flexGrow: 1, flexShrink: 1, textAlign: 'right' },
+});

@@ -1,0 +1,3 @@
+import type en from '../en/application';
+
+export default {} satisfies typeof en;

@@ -1,0 +1,3 @@
+import type en from '../en/bids';
+
+export default {} satisfies typeof en;

@@ -1,0 +1,3 @@
+import type en from '../en/customers';
+
+export default {} satisfies typeof en;

@@ -1,0 +1,3 @@
+import type en from '../en/templates';
+
+export default {} satisfies typeof en;
