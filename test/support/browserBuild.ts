@@ -1,0 +1,34 @@
+import { mkdtemp, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { build, mergeConfig } from 'vite';
+import { appConfig } from '../../dev/vite/appConfig';
+import { findChromium } from './chromium';
+
+/** Vitest's global set-up: builds the app once for all browser tests of a run. */
+export default async function setup(project) {
+  const chromiumPath = findChromium();
+  if (!chromiumPath) {
+    console.error(
+      'Chromium was not found: put it on PATH, or set CHROMIUM_PATH to a Chromium or Chrome program.',
+    );
+    process.exit(1);
+  }
+
+  const outDir = await mkdtemp(join(tmpdir(), 'chulgo-browser-'));
+  const config = appConfig('production');
+  await build(
+    mergeConfig(config, {
+      logLevel: 'error',
+      build: {
+        outDir,
+        target: 'esnext',
+        minify: false,
+        reportCompressedSize: false,
+        rolldownOptions: { input: join(config.root, 'browser/index.html') },
+      },
+    }),
+  );
+  project.provide('browser', { chromiumPath, outDir });
+  return () => rm(outDir, { recursive: true });
+}

@@ -1,0 +1,22 @@
+/** Runs in the page before the app, and takes away the parts of Intl that Hermes lacks. */
+export function limitIntlToHermes() {
+  for (const part of [
+    'DisplayNames',
+    'DurationFormat',
+    'ListFormat',
+    'Locale',
+    'PluralRules',
+    'RelativeTimeFormat',
+    'Segmenter',
+  ]) {
+    delete Intl[part];
+  }
+  Intl.NumberFormat = new Proxy(Intl.NumberFormat, {
+    construct(NumberFormat, [locale, options]) {
+      if (options?.notation === 'compact') {
+        throw new RangeError('Hermes on iOS has no compact numbers');
+      }
+      return new NumberFormat(locale, options);
+    },
+  });
+}
