@@ -1,8 +1,23 @@
-module.exports = {
+const shared = {
   preset: 'react-native',
-  roots: ['<rootDir>/test/app', '<rootDir>/test/phone'],
   setupFiles: ['react-native-gesture-handler/jestSetup'],
   transformIgnorePatterns: [
     'node_modules/(?!(@?react-native|@react-navigation|@rneui|@gorhom|@dr.pogodin|@reduxjs|@standard-schema|react-redux|immer|uuid))',
   ],
+};
+
+const app = { ...shared, displayName: 'app', roots: ['<rootDir>/test/app'] };
+
+/** Resolves modules as Metro does for one platform, and runs `x.test` and `x.<platform>.test`. */
+const phone = (platform, other) => ({
+  ...shared,
+  displayName: platform,
+  roots: ['<rootDir>/test/phone'],
+  haste: { defaultPlatform: platform, platforms: [platform, 'native'] },
+  testPathIgnorePatterns: [`\\.${other}\\.test\\.`],
+  setupFilesAfterEnv: ['<rootDir>/test/phone/native/install.ts'],
+});
+
+module.exports = {
+  projects: [app, phone('ios', 'android'), phone('android', 'ios')],
 };
