@@ -1,5 +1,5 @@
 import { Component, type PropsWithChildren } from 'react';
-import { i18next } from '../i18n';
+import { i18n } from '../i18n';
 import { EmptyState } from './EmptyState';
 
 /** Catches a render error. Recovering mounts the screens afresh, over the same store. */
@@ -14,10 +14,10 @@ export class ErrorBoundary extends Component<PropsWithChildren> {
     return this.state.crashed ? (
       <EmptyState
         icon="construct-outline"
-        title={i18next.t('common.crashTitle')}
-        message={i18next.t('common.crashDetail')}
+        title={i18n.t('common.crashTitle')}
+        message={i18n.t('common.crashDetail')}
         action={{
-          title: i18next.t('common.crashAction'),
+          title: i18n.t('common.crashAction'),
           onPress: () => this.setState({ crashed: false }),
         }}
       />

@@ -5,12 +5,12 @@ import {
   regionLabel,
   type Language,
 } from '@chulgo/domain';
-import { i18next, languageFor } from '.';
+import { i18n, languageFor } from '.';
 import { numberFormats } from './numberFormats';
 import { timeFormats } from './timeFormats';
 
 function formatsIn(language: Language) {
-  const t = i18next.getFixedT(language);
+  const t = i18n.getFixedT(language);
   const brand = (name: string) => brandLabel(name, language);
   return {
     language,

@@ -20,7 +20,6 @@ export default {
   deadlinePassed: 'Deadline passed',
   timeLeft: '{{time}} left',
   offline: 'Offline',
-  offlineDetail: 'Showing what was last loaded.',
   loadFailed: 'Couldn’t load this',
   crashTitle: 'This screen ran into a problem',
   crashDetail: 'Everything that you sent or saved is safe.',

@@ -10,6 +10,7 @@ import inbox from './inbox';
 import labels from './labels';
 import photos from './photos';
 import profile from './profile';
+import push from './push';
 import requests from './requests';
 import review from './review';
 import templates from './templates';
@@ -27,6 +28,7 @@ export default {
   labels,
   photos,
   profile,
+  push,
   requests,
   review,
   templates,

@@ -22,7 +22,6 @@ export default {
   deadlinePassed: '입찰 마감',
   timeLeft: '{{time}} 남음',
   offline: '오프라인',
-  offlineDetail: '마지막으로 불러온 내용이에요.',
   loadFailed: '불러오지 못했어요',
   crashTitle: '화면에 문제가 생겼어요',
   crashDetail: '보내거나 저장한 내용은 그대로 있어요.',

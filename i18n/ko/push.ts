@@ -1,0 +1,3 @@
+import type en from '../en/push';
+
+export default {} satisfies typeof en;
