@@ -49,3 +49,22 @@ export const templateSchema = templateFields.extend({
   updatedAt: instantSchema,
 });
 export type BidTemplate = z.infer<typeof templateSchema>;
+
+/** A template holds its residual in one unit, so setting either clears the other. An instalment has none. */
+export function templateResidualAfter(
+  saved: TemplatePatch,
+  patch: TemplatePatch,
+): Pick<BidTemplate, 'residualValue' | 'residualPct'> {
+  const {
+    productType,
+    residualValue = null,
+    residualPct = null,
+  } = { ...saved, ...patch };
+  if (productType === 'instalment') {
+    return { residualValue: null, residualPct: null };
+  }
+  return {
+    residualValue: typeof patch.residualPct === 'number' ? null : residualValue,
+    residualPct: typeof patch.residualValue === 'number' ? null : residualPct,
+  };
+}

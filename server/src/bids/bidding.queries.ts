@@ -1,0 +1,73 @@
+import { and, eq, sql } from 'drizzle-orm';
+import { alias } from 'drizzle-orm/pg-core';
+import { bidTermsSchema, type BidTerms } from '@chulgo/domain';
+import { prepared } from '../db/prepared';
+import { bids, callerId, requests } from '../db/schema';
+import { pricingColumns } from '../requests/requestView';
+import { bidColumns } from './bidView';
+
+const requestId = sql.placeholder('requestId');
+const isMine = and(eq(bids.requestId, requestId), eq(bids.dealerId, callerId));
+
+/** The moment at which `app.admit_bid` judged this write. */
+const admittedAt = sql`current_setting('app.admitted_at')::timestamptz`;
+
+const termNames = bidTermsSchema.keyof().options;
+
+function eachTerm<Value>(valueOf: (name: keyof BidTerms) => Value) {
+  return Object.fromEntries(
+    termNames.map(name => [name, valueOf(name)]),
+  ) as Record<keyof BidTerms, Value>;
+}
+
+const sent = alias(bids, 'excluded');
+const isUnchanged = and(
+  eq(bids.status, sent.status),
+  ...termNames.map(name => eq(bids[name], sent[name])),
+);
+
+export const selectPricing = prepared(db =>
+  db.select(pricingColumns).from(requests).where(eq(requests.id, requestId)),
+);
+
+/** Locks the request, then reads the clock, and refuses a late or closed one. The policies on `bids` require it. */
+export const admitBid = prepared(db =>
+  db.select({ admitted: sql`true` }).from(sql`app.admit_bid(${requestId})`),
+);
+
+export const saveBid = prepared(db =>
+  db
+    .insert(bids)
+    .values({
+      ...eachTerm(sql.placeholder),
+      requestId,
+      dealerId: callerId,
+      submittedAt: admittedAt,
+      updatedAt: admittedAt,
+    })
+    .onConflictDoUpdate({
+      target: [bids.requestId, bids.dealerId],
+      set: {
+        ...eachTerm(name => sql`${sent[name]}`),
+        status: 'submitted',
+        revision: sql`${bids.revision} + case when ${isUnchanged} then 0 else 1 end`,
+        updatedAt: sql`case when ${isUnchanged} then ${bids.updatedAt} else ${sent.updatedAt} end`,
+      },
+    })
+    .returning(bidColumns),
+);
+
+export const withdrawBid = prepared(db =>
+  db
+    .update(bids)
+    .set({
+      status: 'withdrawn',
+      revision: sql`${bids.revision} + 1`,
+      updatedAt: admittedAt,
+    })
+    .where(and(isMine, eq(bids.status, 'submitted'))),
+);
+
+export const selectMyBid = prepared(db =>
+  db.select({ id: bids.id }).from(bids).where(isMine),
+);

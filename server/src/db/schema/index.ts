@@ -1,0 +1,10 @@
+export * from './accounts';
+export * from './audit';
+export * from './bids';
+export * from './credentials';
+export * from './deals';
+export * from './media';
+export * from './notifications';
+export * from './partners';
+export * from './requests';
+export { callerId } from './policies';

@@ -1,0 +1,66 @@
+import { sql } from 'drizzle-orm';
+import {
+  index,
+  integer,
+  pgTable,
+  text,
+  unique,
+  uuid,
+} from 'drizzle-orm/pg-core';
+import {
+  downPaymentKinds,
+  productTypes,
+  requestStatuses,
+} from '@chulgo/domain';
+import { id, instant, stamp, won } from './columns';
+import { partners } from './partners';
+import { allow, callerIsApproved, isCaller } from './policies';
+
+export const requests = pgTable(
+  'requests',
+  {
+    id: id(),
+    partnerId: uuid()
+      .notNull()
+      .references(() => partners.id),
+    deadline: instant().notNull(),
+    createdAt: stamp(),
+    priceMin: won().notNull(),
+    priceMax: won().notNull(),
+    downPayment: won().notNull(),
+    termMonths: integer().notNull(),
+    /** Kept by a trigger on `bids`. */
+    bidCount: integer().notNull().default(0),
+    /** Lags behind the clock until the sweep comes by. Read `requestStatus` instead. */
+    status: text({ enum: requestStatuses }).notNull().default('open'),
+    productType: text({ enum: productTypes }).notNull(),
+    brand: text().notNull(),
+    model: text().notNull(),
+    trim: text(),
+    downPaymentKind: text({ enum: downPaymentKinds }).notNull(),
+    annualMileageKm: integer(),
+    region: text().notNull(),
+    regionKey: text().notNull(),
+    searchText: text().notNull(),
+    externalId: text().notNull(),
+    customerId: text().notNull(),
+    selectedBidId: uuid(),
+    notes: text().notNull(),
+  },
+  table => [
+    unique('requests_external_id').on(table.partnerId, table.externalId),
+    index('requests_newest')
+      .on(table.createdAt, table.id)
+      .where(sql`status = 'open'`),
+    index('requests_closing')
+      .on(table.deadline, table.id)
+      .where(sql`status = 'open'`),
+    index('requests_awaiting_choice')
+      .on(table.deadline)
+      .where(sql`status = 'closed'`),
+    index().on(table.brand, table.createdAt),
+    allow('dealer', 'select', callerIsApproved),
+    allow('reviewer', 'select', sql`${table.status} = 'selected'`),
+    allow('partner', 'all', isCaller(table.partnerId)),
+  ],
+);

@@ -1,0 +1,80 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+import {
+  Injectable,
+  type OnModuleDestroy,
+  type OnModuleInit,
+} from '@nestjs/common';
+import pg from 'pg';
+import {
+  BehaviorSubject,
+  filter,
+  firstValueFrom,
+  Observable,
+  retry,
+  share,
+  type Subscription,
+} from 'rxjs';
+import { connectionConfig } from '../db/connection';
+import { Log } from '../log';
+import { Settings } from '../settings';
+import { eventChannel, type ServerEvent } from './publish';
+
+const pingMs = 3_000;
+const reconnectMs = 500;
+
+/** Hears what every server publishes, over one connection of its own. */
+@Injectable()
+export class Events implements OnModuleInit, OnModuleDestroy {
+  /** While this is false, events are being missed. */
+  readonly listening = new BehaviorSubject(false);
+
+  readonly heard = new Observable<ServerEvent>(subscriber => {
+    const client = new pg.Client({
+      ...connectionConfig(this.settings.DATABASE_URL),
+      application_name: 'chulgo events',
+      query_timeout: pingMs,
+    });
+    const fail = (error: unknown) => {
+      if (!subscriber.closed && this.listening.value) {
+        this.log.warn(
+          { err: error },
+          'lost the connection that listens for events',
+        );
+      }
+      subscriber.error(error);
+    };
+    const listen = async () => {
+      await client.connect();
+      // Repeating LISTEN is harmless, and shows up a connection that was cut in silence.
+      while (!subscriber.closed) {
+        await client.query(`listen ${eventChannel}`);
+        this.listening.next(true);
+        await sleep(pingMs, undefined, { ref: false });
+      }
+    };
+    client
+      .on('error', fail)
+      .on(
+        'notification',
+        ({ payload }) => payload && subscriber.next(JSON.parse(payload)),
+      );
+    listen().catch(fail);
+    return () => {
+      this.listening.next(false);
+      client.connection.stream.destroy();
+    };
+  }).pipe(retry({ delay: reconnectMs }), share());
+
+  private subscription?: Subscription;
+
+  constructor(private readonly settings: Settings, private readonly log: Log) {}
+
+  async onModuleInit(): Promise<void> {
+    this.subscription = this.heard.subscribe();
+    await firstValueFrom(this.listening.pipe(filter(Boolean)));
+  }
+
+  onModuleDestroy(): void {
+    this.subscription?.unsubscribe();
+  }
+}

@@ -1,0 +1,21 @@
+import { sql } from 'drizzle-orm';
+import type { Notification, RequestStatus } from '@chulgo/domain';
+import type { Transaction } from '../db/transaction';
+
+export const eventChannel = 'chulgo';
+
+/** PostgreSQL carries at most 8,000 bytes for each, so a request travels as its id. */
+export type ServerEvent =
+  | { type: 'newRequest'; id: string }
+  | { type: 'requestChanged'; id: string; status: RequestStatus }
+  | { type: 'notification'; accountId: string; notification: Notification }
+  /** A session ended or the status changed, so the account's streams are checked again. */
+  | { type: 'accessChanged'; accountId: string };
+
+/** Every server hears these when the transaction commits, and none does if it rolls back. */
+export function publish(tx: Transaction, ...events: ServerEvent[]) {
+  const payloads = sql.param(events.map(event => JSON.stringify(event)));
+  return tx.execute(
+    sql`select pg_notify(${eventChannel}, unnest(${payloads}::text[]))`,
+  );
+}

@@ -1,0 +1,15 @@
+import { defineConfig } from 'vite';
+
+export default defineConfig({
+  build: {
+    ssr: true,
+    target: 'node20',
+    sourcemap: true,
+    rolldownOptions: {
+      input: { main: 'src/main.ts', admin: 'src/admin.ts' },
+      // A flat `dist` is as deep as `src`, so both find `../migrations`.
+      output: { chunkFileNames: '[name]-[hash].js' },
+    },
+  },
+  ssr: { noExternal: ['@chulgo/domain'] },
+});
