@@ -1,0 +1,3 @@
+<resources>
+    <bool name="light_background">true</bool>
+</resources>
