@@ -21,6 +21,7 @@ export const limits = {
   templates: 200,
   imageBytes: 10 * 1024 * 1024,
   imagePixels: 64_000_000,
+  imageSide: 2_560,
   dealPhotos: 5,
   dealTimeline: 500,
   unattachedUploads: 30,
