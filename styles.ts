@@ -32,6 +32,11 @@ export const layout = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.md,
   },
+  /** Buttons side by side, each with `buttonShare`. They stack when they don't fit. */
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  buttonShare: { flexGrow: 1, minWidth: '40%', maxWidth: '100%' },
+  /** A card that holds only rows to tap. */
+  menu: { gap: spacing.xs, paddingVertical: spacing.sm },
   centered: { alignItems: 'center', justifyContent: 'center' },
   centeredText: { textAlign: 'center' },
   gutter: { paddingHorizontal: spacing.lg },

@@ -2,6 +2,7 @@ import { makeStyles, Overlay } from '@rneui/themed';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
+import { layout } from '../styles';
 import { radius, spacing } from '../theme';
 import { Button } from './Button';
 import { Text } from './Text';
@@ -59,13 +60,13 @@ export function Dialog({
         {message ? <Text color="muted">{message}</Text> : null}
         {children}
       </ScrollView>
-      <View style={styles.buttons}>
+      <View style={[layout.buttons, styles.buttons]}>
         <Button
           compact
           kind="secondary"
           title={cancel ?? t('common.cancel')}
           onPress={onCancel}
-          style={styles.button}
+          style={layout.buttonShare}
         />
         <Button
           compact
@@ -73,7 +74,7 @@ export function Dialog({
           title={confirm}
           loading={loading}
           onPress={onConfirm}
-          style={styles.button}
+          style={layout.buttonShare}
         />
       </View>
     </Overlay>
@@ -93,12 +94,5 @@ const useStyles = makeStyles(({ colors }) => ({
     backgroundColor: colors.surface,
   },
   content: { gap: spacing.md, padding },
-  buttons: {
-    flexDirection: 'row',
-    flexWrap: 'wrap-reverse',
-    gap: spacing.sm,
-    padding,
-    paddingTop: 0,
-  },
-  button: { flexGrow: 1, minWidth: '40%', maxWidth: '100%' },
+  buttons: { flexWrap: 'wrap-reverse', padding, paddingTop: 0 },
 }));

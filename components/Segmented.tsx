@@ -63,7 +63,8 @@ export function Segmented<Value>({
         style={disabled && layout.disabled}
       >
         <ButtonGroup
-          Component={Segment}
+          // Its docs take any component here, but its types only the class itself.
+          Component={Segment as never}
           buttons={options.map((option, index) => (
             <Text
               variant="label"
@@ -79,7 +80,7 @@ export function Segmented<Value>({
           innerBorderStyle={noBorder}
           buttonStyle={styles.segment}
           disabledSelectedStyle={styles.chosen}
-          textStyle={layout.centeredText}
+          textStyle={styles.text}
         />
       </View>
     </GroupDisabled>
@@ -102,5 +103,6 @@ const useStyles = makeStyles(({ colors }) => ({
     padding: spacing.xs,
     borderRadius: radius.field,
   },
+  text: { textAlign: 'center', fontWeight: undefined },
   chosen: { backgroundColor: colors.primary },
 }));

@@ -30,13 +30,13 @@ export function timeFormats(t: TFunction, language: Language) {
   function span(ms: number, unitCount: number): string {
     const largest = units.findIndex(({ size }) => ms >= size);
     if (largest < 0) {
-      return t('format.seconds', { value: Math.max(0, Math.floor(ms / 1000)) });
+      return t('format.seconds', { count: Math.max(0, Math.floor(ms / 1000)) });
     }
     return units
       .slice(largest, largest + unitCount)
       .flatMap(({ name, size, within }) => {
-        const value = Math.floor((ms % within) / size);
-        return value ? [t(`format.${name}`, { value })] : [];
+        const count = Math.floor((ms % within) / size);
+        return count ? [t(`format.${name}`, { count })] : [];
       })
       .join(' ');
   }
@@ -51,7 +51,7 @@ export function timeFormats(t: TFunction, language: Language) {
     date: calendar({ year: 'numeric' }),
     dateTime: (when: Instant) =>
       [day(when), kstTime(when)].join(language === 'ko' ? ' ' : ', '),
-    /** 2d 3h, 1h 5 min or 40 sec. */
+    /** 2 days 3 hr, 1 hr 5 min or 40 sec. */
     duration: (ms: number) => span(ms, 2),
     ago(when: Instant, now: number) {
       const ms = now - new Date(when).getTime();

@@ -1,5 +1,14 @@
 export default {
   appName: 'Chulgo',
+  tabs: {
+    requests: 'Requests',
+    customers: 'Customers',
+    dashboard: 'Dashboard',
+    profile: 'Profile',
+    applications: 'Applications',
+    dealers: 'Dealers',
+  },
+  tabWithCount: '{{title}}, {{total}} waiting',
   back: 'Back',
   cancel: 'Cancel',
   close: 'Close',
@@ -17,7 +26,7 @@ export default {
   chooseBrand: 'Choose a brand',
   moreBrands: 'More brands',
   removeItem: 'Remove {{name}}',
-  deadlinePassed: 'Deadline passed',
+  closed: 'Closed',
   timeLeft: '{{time}} left',
   offline: 'Offline',
   loadFailed: 'Couldn’t load this',

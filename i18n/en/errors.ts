@@ -2,9 +2,7 @@ import { limits, type FieldCode } from '@chulgo/domain';
 
 export default {
   failure: {
-    offline: 'No connection. Check your network and try again.',
-    timeout: 'The server took too long to answer. Try again.',
-    unexpected: 'Something went wrong. Try again in a moment.',
+    offline: 'Chulgo can’t be reached. Check your network and try again.',
     malformed: 'That couldn’t be sent. Try again.',
     unauthenticated: 'Your session has ended. Sign in again.',
     invalid_credentials:
@@ -29,7 +27,7 @@ export default {
     invalid: 'Some details weren’t accepted. Check them and try again.',
     stage_blocked: 'Finish this stage before moving on.',
     rate_limited: 'Too many attempts. Wait a little, then try again.',
-    internal: 'Something went wrong on our side. Try again in a moment.',
+    internal: 'Something went wrong. Try again in a moment.',
     unavailable: 'Chulgo is briefly unavailable. Try again in a moment.',
   },
   field: {

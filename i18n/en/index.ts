@@ -9,6 +9,7 @@ import format from './format';
 import inbox from './inbox';
 import labels from './labels';
 import photos from './photos';
+import privacy from './privacy';
 import profile from './profile';
 import push from './push';
 import requests from './requests';
@@ -27,6 +28,7 @@ export default {
   inbox,
   labels,
   photos,
+  privacy,
   profile,
   push,
   requests,

@@ -1,6 +1,6 @@
 export default {
   camera: 'Take photo',
-  library: 'Choose from library',
+  library: 'Choose photo',
   denied: {
     camera:
       'Chulgo isn’t allowed to use the camera. Allow it in settings, or choose a photo from the library.',

@@ -2,6 +2,15 @@ import type en from '../en/common';
 
 export default {
   appName: '출고',
+  tabs: {
+    requests: '견적 요청',
+    customers: '고객',
+    dashboard: '실적',
+    profile: '내 정보',
+    applications: '가입 심사',
+    dealers: '딜러',
+  },
+  tabWithCount: '{{title}}, 확인할 항목 {{total}}건',
   back: '뒤로',
   cancel: '취소',
   close: '닫기',
@@ -19,7 +28,7 @@ export default {
   chooseBrand: '브랜드 선택',
   moreBrands: '브랜드 더 보기',
   removeItem: '{{name}} 지우기',
-  deadlinePassed: '입찰 마감',
+  closed: '마감',
   timeLeft: '{{time}} 남음',
   offline: '오프라인',
   loadFailed: '불러오지 못했어요',

@@ -4,8 +4,6 @@ import type en from '../en/errors';
 export default {
   failure: {
     offline: '연결할 수 없어요. 네트워크를 확인하고 다시 시도해 주세요.',
-    timeout: '서버 응답이 늦어요. 다시 시도해 주세요.',
-    unexpected: '문제가 생겼어요. 잠시 후 다시 시도해 주세요.',
     malformed: '보내지 못했어요. 다시 시도해 주세요.',
     unauthenticated: '로그인이 만료됐어요. 다시 로그인해 주세요.',
     invalid_credentials: '로그인 정보가 맞지 않아요. 다시 확인해 주세요.',
@@ -28,7 +26,7 @@ export default {
     invalid: '입력 내용을 확인하고 다시 시도해 주세요.',
     stage_blocked: '이 단계를 마쳐야 넘어갈 수 있어요.',
     rate_limited: '시도 횟수가 너무 많아요. 잠시 후 다시 시도해 주세요.',
-    internal: '서버에 문제가 생겼어요. 잠시 후 다시 시도해 주세요.',
+    internal: '문제가 생겼어요. 잠시 후 다시 시도해 주세요.',
     unavailable: '서비스가 잠시 원활하지 않아요. 곧 다시 시도해 주세요.',
   },
   field: {

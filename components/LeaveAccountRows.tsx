@@ -1,0 +1,73 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useState } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { deleteAccountInputSchema } from '@chulgo/domain';
+import { useDeleteAccountMutation } from '../api/account';
+import { useAppSelector } from '../store/hooks';
+import { selectHasUnsent } from '../store/signOut';
+import { Banner } from './Banner';
+import { FormDialog } from './FormDialog';
+import { inputKinds } from './inputKinds';
+import { LinkRow } from './LinkRow';
+import { TextField } from './TextField';
+import { showToast } from './toast';
+import { useSignOut } from './useSignOut';
+
+/** Sign out and Delete account, as two rows for a card. */
+export function LeaveAccountRows() {
+  const { t } = useTranslation();
+  const signOut = useSignOut();
+  const [deleting, setDeleting] = useState(false);
+  return (
+    <>
+      <LinkRow
+        icon="log-out-outline"
+        label={t('auth.signOut.action')}
+        onPress={signOut}
+      />
+      <LinkRow
+        danger
+        icon="trash-outline"
+        label={t('auth.delete.action')}
+        onPress={() => setDeleting(true)}
+      />
+      {deleting && <DeleteAccountDialog onClose={() => setDeleting(false)} />}
+    </>
+  );
+}
+
+function DeleteAccountDialog({ onClose }: { onClose(): void }) {
+  const { t } = useTranslation();
+  const [deleteAccount] = useDeleteAccountMutation();
+  const hasUnsent = useAppSelector(selectHasUnsent);
+  const form = useForm({
+    resolver: zodResolver(deleteAccountInputSchema),
+    defaultValues: { password: '' },
+  });
+  return (
+    <FormDialog
+      destructive
+      form={form}
+      title={t('auth.delete.title')}
+      message={t('auth.delete.detail')}
+      confirm={t('auth.delete.action')}
+      wording={{ conflict: t('auth.delete.liveDeals') }}
+      onSubmit={async input => {
+        await deleteAccount(input).unwrap();
+        showToast(t('auth.delete.done'));
+      }}
+      onClose={onClose}
+    >
+      {hasUnsent && (
+        <Banner tone="warning" message={t('auth.signOut.unsent')} />
+      )}
+      <TextField
+        {...inputKinds.password}
+        control={form.control}
+        name="password"
+        label={t('auth.password')}
+      />
+    </FormDialog>
+  );
+}

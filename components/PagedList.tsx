@@ -1,0 +1,82 @@
+import { useMemo, type ReactElement, type Ref } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FlatList, type FlatListProps } from 'react-native';
+import type { Page } from '@chulgo/domain';
+import { failureOf } from '../api/failure';
+import { layout } from '../styles';
+import { Banner } from './Banner';
+import { failureMessage } from './failures';
+import { Placeholder } from './Placeholder';
+import { QueryState, type Query } from './QueryState';
+import { usePullToRefresh } from './usePullToRefresh';
+
+/** What an RTK infinite query's hook returns. */
+interface PagedQuery<Item> extends Query {
+  currentData?: { pages: Page<Item>[] };
+  isError: boolean;
+  hasNextPage: boolean;
+  isFetchingNextPage: boolean;
+  fetchNextPage(): unknown;
+}
+
+interface Props<Item> extends Omit<FlatListProps<Item>, 'data'> {
+  query: PagedQuery<Item>;
+  /** Rows to show in place of the query's own. */
+  items?: readonly Item[];
+  empty: ReactElement;
+  ref?: Ref<FlatList<Item>>;
+}
+
+export function PagedList<Item extends { id: string }>({
+  query,
+  items,
+  empty,
+  ...list
+}: Props<Item>) {
+  const pages = query.currentData?.pages;
+  const rows = useMemo(
+    () => items ?? (pages && distinctItems(pages)),
+    [items, pages],
+  );
+  const refreshControl = usePullToRefresh(query.refetch);
+
+  function loadMore() {
+    if (query.hasNextPage && !query.isFetching && !query.isError) {
+      query.fetchNextPage();
+    }
+  }
+
+  return (
+    <FlatList
+      data={rows}
+      contentContainerStyle={layout.page}
+      keyboardShouldPersistTaps="handled"
+      refreshControl={refreshControl}
+      onEndReached={loadMore}
+      ListEmptyComponent={pages ? empty : <QueryState query={query} />}
+      ListFooterComponent={pages && <ListEnd query={query} />}
+      {...list}
+    />
+  );
+}
+
+/** A row that moved between two fetches can be on two pages. */
+function distinctItems<Item extends { id: string }>(pages: Page<Item>[]) {
+  const items = pages.flatMap(page => page.items);
+  return [...new Map(items.map(item => [item.id, item])).values()];
+}
+
+function ListEnd({ query }: { query: PagedQuery<unknown> }) {
+  const { t } = useTranslation();
+  if (query.isFetchingNextPage) {
+    return <Placeholder cards={1} />;
+  }
+  // The Offline banner already speaks for a lost connection.
+  return query.isError && failureOf(query.error).code !== 'offline' ? (
+    <Banner
+      tone="error"
+      message={failureMessage(query.error)}
+      action={{ title: t('common.retry'), onPress: query.refetch }}
+    />
+  ) : null;
+}

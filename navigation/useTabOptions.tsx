@@ -1,0 +1,69 @@
+import type { BottomTabNavigationOptions } from '@react-navigation/bottom-tabs';
+import { makeStyles } from '@rneui/themed';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Icon, type IconName } from '../components/Icon';
+import { shortCount } from '../components/IconButton';
+import { Text } from '../components/Text';
+import { layout } from '../styles';
+import { fonts, radius, spacing } from '../theme';
+
+const barHeight = 70;
+
+interface Tab {
+  title: string;
+  icon: IconName;
+  count?: number;
+}
+
+/** Turns a table of tabs, by route name, into a navigator's `screenOptions`. */
+export function useTabOptions<Name extends string>(tabs: Record<Name, Tab>) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { bottom } = useSafeAreaInsets();
+
+  return ({ route }: { route: { name: Name } }): BottomTabNavigationOptions => {
+    const { title, icon, count } = tabs[route.name];
+    return {
+      title,
+      headerShown: false,
+      tabBarStyle: [styles.bar, { height: barHeight + bottom }],
+      tabBarAccessibilityLabel: count
+        ? t('common.tabWithCount', { title, total: count })
+        : title,
+      tabBarBadge: count ? shortCount(count) : undefined,
+      tabBarBadgeStyle: styles.badge,
+      tabBarLabelPosition: 'below-icon',
+      tabBarLabel: ({ focused }) => (
+        <Text
+          variant="tag"
+          color={focused ? 'primary' : 'muted'}
+          allowFontScaling={false}
+          style={styles.label}
+        >
+          {title}
+        </Text>
+      ),
+      tabBarIcon: ({ focused }) => (
+        <View style={[layout.centered, styles.pill, focused && styles.focused]}>
+          <Icon name={icon} size={22} color={focused ? 'primary' : 'muted'} />
+        </View>
+      ),
+    };
+  };
+}
+
+const useStyles = makeStyles(({ colors }) => ({
+  bar: { paddingTop: 6 },
+  label: { marginTop: spacing.xs },
+  pill: { width: 56, height: 30, borderRadius: radius.pill },
+  focused: { backgroundColor: colors.primaryTint },
+  badge: {
+    end: -10,
+    fontFamily: fonts.strong,
+    fontSize: 11,
+    color: colors.onPrimary,
+    backgroundColor: colors.primary,
+  },
+}));

@@ -1,0 +1,22 @@
+import { useTranslation } from 'react-i18next';
+import { showToast } from '../../components/toast';
+import { AccountCard } from './AccountCard';
+import { ApplicationForm } from './ApplicationForm';
+import { useApplicationForm } from './useApplicationForm';
+
+export function IdUpload() {
+  const { t } = useTranslation();
+  const application = useApplicationForm(() =>
+    showToast(t('application.sent')),
+  );
+  return (
+    <ApplicationForm
+      title={t('application.upload.title')}
+      subtitle={t('application.upload.subtitle')}
+      action={t('application.upload.action')}
+      application={application}
+    >
+      <AccountCard />
+    </ApplicationForm>
+  );
+}

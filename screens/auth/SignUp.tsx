@@ -1,0 +1,122 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useNavigation } from '@react-navigation/native';
+import { Controller, FormProvider, useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { useRef } from 'react';
+import type { ScrollView } from 'react-native';
+import { signUpInputSchema } from '@chulgo/domain';
+import { useSignUpMutation } from '../../api/auth';
+import { ApplicantFields } from '../../components/ApplicantFields';
+import { Card } from '../../components/Card';
+import { CheckRow } from '../../components/CheckRow';
+import { Field } from '../../components/Field';
+import { inputKinds } from '../../components/inputKinds';
+import { LinkRow } from '../../components/LinkRow';
+import { Screen } from '../../components/Screen';
+import { SubmitButton } from '../../components/SubmitButton';
+import { TextField } from '../../components/TextField';
+import { useLeaveGuard } from '../../components/useLeaveGuard';
+import { useSubmit } from '../../components/useSubmit';
+import { useFormat } from '../../i18n/useFormat';
+import { layout } from '../../styles';
+
+const textFields = [
+  'email',
+  'password',
+  'name',
+  'phone',
+  'dealership',
+] as const;
+
+const blank = {
+  email: '',
+  password: '',
+  name: '',
+  phone: '',
+  dealership: '',
+  brandAffiliation: '',
+  consent: false,
+};
+
+export function SignUp() {
+  const { t } = useTranslation();
+  const { language, fieldError } = useFormat();
+  const navigation = useNavigation();
+  const scroll = useRef<ScrollView>(null);
+  const [signUp] = useSignUpMutation();
+  const form = useForm({
+    resolver: zodResolver(signUpInputSchema),
+    defaultValues: blank,
+  });
+  const { control } = form;
+  const send = useSubmit(form, input =>
+    signUp({ ...input, language }).unwrap(),
+  );
+  useLeaveGuard(form.formState.isDirty);
+
+  async function submit() {
+    await send();
+    // A wrong text field takes the focus. The brand and the consent can't, and may be out of sight.
+    if (!textFields.some(name => form.getFieldState(name).invalid)) {
+      scroll.current?.scrollToEnd();
+    }
+  }
+
+  return (
+    <Screen
+      title={t('auth.signUp.title')}
+      subtitle={t('auth.signUp.subtitle')}
+      scrollRef={scroll}
+      footer={
+        <SubmitButton
+          control={control}
+          title={t('auth.signUp.action')}
+          onPress={submit}
+        />
+      }
+    >
+      <Card style={layout.form}>
+        <TextField
+          {...inputKinds.username}
+          control={control}
+          name="email"
+          label={t('auth.email')}
+          enterKeyHint="next"
+          onSubmitEditing={() => form.setFocus('password')}
+        />
+        <TextField
+          {...inputKinds.newPassword}
+          control={control}
+          name="password"
+          label={t('auth.password')}
+          hint={t('auth.passwordHint')}
+          enterKeyHint="next"
+          onSubmitEditing={() => form.setFocus('name')}
+        />
+        <FormProvider {...form}>
+          <ApplicantFields />
+        </FormProvider>
+      </Card>
+      <Card style={layout.menu}>
+        <Controller
+          control={control}
+          name="consent"
+          render={({ field, fieldState: { error } }) => (
+            <Field error={error && fieldError(error.message)}>
+              <CheckRow
+                label={t('auth.signUp.consent')}
+                checked={field.value}
+                onChange={field.onChange}
+              />
+            </Field>
+          )}
+        />
+        <LinkRow
+          icon="document-text-outline"
+          label={t('auth.signUp.readNotice')}
+          onPress={() => navigation.navigate('PrivacyNotice')}
+        />
+      </Card>
+    </Screen>
+  );
+}

@@ -1,0 +1,4 @@
+/** The count on the Customers tab. */
+export function useTodayCount(): number {
+  return 0;
+}

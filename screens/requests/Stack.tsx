@@ -1,0 +1,53 @@
+import type { StaticScreenProps } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useTranslation } from 'react-i18next';
+import type { BidStatus, Period } from '@chulgo/domain';
+import { Placeholder } from '../../components/Placeholder';
+import { Screen } from '../../components/Screen';
+
+function RequestList() {
+  const { t } = useTranslation();
+  return (
+    <Screen title={t('common.tabs.requests')}>
+      <Placeholder />
+    </Screen>
+  );
+}
+
+function RequestDetail(_props: StaticScreenProps<{ requestId: string }>) {
+  return <RequestList />;
+}
+
+function BidForm(_props: StaticScreenProps<{ requestId: string }>) {
+  return <RequestList />;
+}
+
+function MyBids(
+  _props: StaticScreenProps<
+    { status?: BidStatus; period?: Period } | undefined
+  >,
+) {
+  return <RequestList />;
+}
+
+function Templates() {
+  return <RequestList />;
+}
+
+function TemplateForm(
+  _props: StaticScreenProps<{ templateId?: string } | undefined>,
+) {
+  return <RequestList />;
+}
+
+export default createNativeStackNavigator({
+  screenOptions: { headerShown: false },
+  screens: {
+    RequestList,
+    RequestDetail,
+    BidForm,
+    MyBids,
+    Templates,
+    TemplateForm,
+  },
+});
