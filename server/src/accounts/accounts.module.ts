@@ -1,4 +1,10 @@
 import { Module } from '@nestjs/common';
+import { MeController } from './me.controller';
+import { MeService } from './me.service';
+import { OperatorController } from './operator.controller';
 
-@Module({})
+@Module({
+  controllers: [MeController, OperatorController],
+  providers: [MeService],
+})
 export class AccountsModule {}
