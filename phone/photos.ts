@@ -5,14 +5,13 @@ import {
   type ImagePickerResponse,
 } from 'react-native-image-picker';
 import { PERMISSIONS, request } from 'react-native-permissions';
+import { limits } from '@chulgo/domain';
 import type { PhotoPick, Photos } from '../device/photos';
-
-const side = 2560;
 
 const scaledDown = {
   mediaType: 'photo',
-  maxWidth: side,
-  maxHeight: side,
+  maxWidth: limits.imageSide,
+  maxHeight: limits.imageSide,
   quality: 0.8,
 } as const;
 
