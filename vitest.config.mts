@@ -9,6 +9,7 @@ function project(name: string, seconds: number, globalSetup: string[] = []) {
       name,
       include: [`test/${name}/**/*.test.ts`],
       globalSetup,
+      execArgv: ['--expose-gc'],
       testTimeout: seconds * 1000,
       hookTimeout: seconds * 1000,
       expect: { poll: { timeout: 15_000 } },

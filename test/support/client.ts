@@ -86,3 +86,16 @@ export async function outcome(calling) {
   const { status, body } = await calling;
   return [status, body.code].filter(Boolean).join(' ');
 }
+
+export async function allPages(client, path) {
+  const items = [];
+  let cursor = '';
+  do {
+    const page = await ok(
+      client.get(`${path}${path.includes('?') ? '&' : '?'}cursor=${cursor}`),
+    );
+    items.push(...page.items);
+    cursor = page.nextCursor;
+  } while (cursor);
+  return items;
+}
