@@ -13,6 +13,12 @@ body,
   display: flex;
   flex-direction: column;
 }
+#app:empty::before {
+  content: 'Starting…';
+  margin: auto;
+  color: GrayText;
+  font: 14px system-ui, sans-serif;
+}
 
 /* A phone draws neither scroll bars nor a ring around the field being typed in. */
 * {
