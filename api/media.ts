@@ -52,8 +52,6 @@ export function uploadPhoto(
     url: '/media',
     params: { kind },
     data: form,
-    // Unless told, axios calls a phone's POST a URL-encoded form, which Android refuses to send.
-    headers: { 'Content-Type': 'multipart/form-data' },
     timeout: transferTimeoutMs,
     onUploadProgress: ({ progress = 0 }) => onProgress(progress),
   });

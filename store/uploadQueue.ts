@@ -8,6 +8,7 @@ import { selectOwnerId } from './session';
 import type { AppThunk } from './types';
 import {
   canRetry,
+  selectUpload,
   selectUploads,
   uploadAdded,
   uploadChanged,
@@ -21,6 +22,7 @@ type Attempt = AppThunk<Promise<Failure | null>>;
 type Sendable = Pick<Upload, 'id' | 'target' | 'path'>;
 
 const unreadable: Failure = { code: 'unsupported_image' };
+const discarded: Failure = { code: 'not_found' };
 const { submitApplication, updateProfile } = accountApi.endpoints;
 const { attachPhoto } = dealsApi.endpoints;
 const untracked = { track: false };
@@ -68,12 +70,15 @@ const transfer =
 
 const send =
   (upload: Sendable): Attempt =>
-  async dispatch => {
+  async (dispatch, getState) => {
     const { id, target } = upload;
     const { data, error } = await dispatch(transfer(upload));
     if (error) {
       dispatch(uploadChanged({ id, failure: error }));
       return error;
+    }
+    if (!selectUpload(getState(), id)) {
+      return discarded;
     }
     dispatch(uploadChanged({ id, path: data.path, progress: 1 }));
     const failure = failureIn(await dispatch(attach(target, data.path)));
@@ -121,7 +126,7 @@ export const addUpload =
 export const retryUpload =
   (id: string, target?: UploadTarget): Attempt =>
   async (dispatch, getState) => {
-    const upload = selectUploads(getState()).find(each => each.id === id);
+    const upload = selectUpload(getState(), id);
     if (!upload || !canRetry(upload)) {
       return upload?.failure ?? { code: 'conflict' };
     }

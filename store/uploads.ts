@@ -59,12 +59,16 @@ export const uploadsSlice = createSlice({
         })),
       )
       .addCase(signedOut, () => initialState),
-  selectors: { selectUploads: uploads => uploads },
+  selectors: {
+    selectUploads: uploads => uploads,
+    selectUpload: (uploads, id: string) =>
+      uploads.find(upload => upload.id === id),
+  },
 });
 
 export const { uploadAdded, uploadChanged, uploadRemoved } =
   uploadsSlice.actions;
-export const { selectUploads } = uploadsSlice.selectors;
+export const { selectUploads, selectUpload } = uploadsSlice.selectors;
 
 const hopeless: Failure['code'][] = [
   'too_large',

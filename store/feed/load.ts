@@ -4,7 +4,17 @@ import type { Failure } from '../../api/failure';
 import { fetchFeedPage } from '../../api/requests';
 import type { Services } from '../types';
 import { idsOf, viewOf } from './order';
-import type { FeedState, Loaded, Reach } from './state';
+import type { FeedState, Loaded, LoadKind, Reach } from './state';
+
+const top: Reach = { place: -Infinity };
+
+/** The rows that the dealer may have scrolled to. */
+function rowsInUse({ filter, rows, reach, scrolled }: FeedState): FeedRow[] {
+  const { matches, place } = viewOf(filter);
+  return rows.filter(
+    row => (reach ? place(row) <= reach.place : scrolled) && matches(row),
+  );
+}
 
 /**
  * `more` reads the next page. `refresh` reads again from the top, as far down
@@ -13,29 +23,32 @@ import type { FeedState, Loaded, Reach } from './state';
  */
 export const loadFeed = createAsyncThunk<
   Loaded,
-  'refresh' | 'more',
+  LoadKind,
   { state: { feed: FeedState }; extra: Services; rejectValue: Failure }
 >(
   'feed/load',
   async (kind, { getState, extra, requestId, rejectWithValue }) => {
     const before = getState().feed;
     const { matches, place } = viewOf(before.filter);
-    const known = [...before.rows, ...before.waiting].filter(matches);
-    const readUpTo = before.reach?.place ?? -Infinity;
-    const start: Reach =
-      kind === 'more' && before.reach?.cursor
-        ? before.reach
-        : { place: -Infinity };
-    const isLong = before.reach && known.length > limits.pageDefault;
-    const limit = isLong ? limits.pageMax : limits.pageDefault;
+    const start = kind === 'more' && before.reach?.cursor ? before.reach : top;
+
+    function isShortOfShown(reach: Reach) {
+      const { feed } = getState();
+      return (
+        feed.load?.id === requestId &&
+        rowsInUse(feed).some(row => place(row) > reach.place)
+      );
+    }
 
     const rows: FeedRow[] = [];
     let reach = start;
     do {
+      const isLong =
+        rows.length > 0 || rowsInUse(before).length > limits.pageDefault;
       const { data, error } = await fetchFeedPage(extra.client, {
         ...before.filter,
         cursor: reach.cursor,
-        limit,
+        limit: isLong ? limits.pageMax : limits.pageDefault,
       });
       if (error) {
         return rejectWithValue(error);
@@ -46,15 +59,13 @@ export const loadFeed = createAsyncThunk<
         last && data.nextCursor
           ? { place: place(last), cursor: data.nextCursor }
           : { place: Infinity };
-    } while (
-      reach.place < lastShown(known.map(place), readUpTo) &&
-      getState().feed.load?.id === requestId
-    );
+    } while (isShortOfShown(reach));
 
-    // Only rows known before the call can be missed by it: later ones came by the stream.
+    // A row that came by the stream after the call began is not gone, only too new for it.
     const listed = idsOf(rows);
-    const gone = known.filter(
+    const gone = [...before.rows, ...before.waiting].filter(
       row =>
+        matches(row) &&
         !listed.has(row.id) &&
         place(row) > start.place &&
         place(row) < reach.place,
@@ -71,10 +82,3 @@ export const loadFeed = createAsyncThunk<
     },
   },
 );
-
-function lastShown(places: number[], readUpTo: number): number {
-  return places.reduce(
-    (last, place) => (place <= readUpTo ? Math.max(last, place) : last),
-    -Infinity,
-  );
-}

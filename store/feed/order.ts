@@ -1,4 +1,5 @@
 import { lruMemoize } from '@reduxjs/toolkit';
+import { shallowEqual } from 'react-redux';
 import { matchesFilter, type FeedFilter, type FeedRow } from '@chulgo/domain';
 
 /** Arrivals never grow the feed past this, so its memory levels off. */
@@ -35,9 +36,15 @@ export const viewOf = lruMemoize((filter: FeedFilter) => {
   };
 });
 
-/** One row for each id. A later one replaces an earlier one. */
+/** One row for each id. A later one replaces an earlier one only if it differs, so its card is not drawn again. */
 export function distinctRows(rows: FeedRow[]): FeedRow[] {
-  return [...new Map(rows.map(row => [row.id, row])).values()];
+  const byId = new Map<string, FeedRow>();
+  for (const row of rows) {
+    if (!shallowEqual(byId.get(row.id), row)) {
+      byId.set(row.id, row);
+    }
+  }
+  return [...byId.values()];
 }
 
 export function idsOf(rows: FeedRow[]): Set<string> {

@@ -74,7 +74,11 @@ export const feedSlice = createSlice({
       )
       .addCase(loadFeed.rejected, (feed, { meta, payload }) =>
         feed.load?.id === meta.requestId
-          ? { ...plain(feed), load: null, failure: failureOf(payload) }
+          ? {
+              ...plain(feed),
+              load: null,
+              failure: { ...failureOf(payload), of: meta.arg },
+            }
           : feed,
       )
       .addMatcher(request.matchFulfilled, (feed, { payload }) => {

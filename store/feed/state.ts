@@ -10,6 +10,8 @@ export interface Reach {
   cursor?: string;
 }
 
+export type LoadKind = 'refresh' | 'more';
+
 export interface FeedState {
   filter: FeedFilter;
   /** Every open request that the phone knows of, in the filter's order, matching or not. */
@@ -21,8 +23,8 @@ export interface FeedState {
   closedIds: string[];
   /** `null` until the server has answered for this filter. */
   reach: Reach | null;
-  load: { id: string; kind: 'refresh' | 'more' } | null;
-  failure: Failure | null;
+  load: { id: string; kind: LoadKind } | null;
+  failure: (Failure & { of: LoadKind }) | null;
 }
 
 export const emptyFeed: FeedState = {
@@ -91,9 +93,11 @@ export function addArrivals(feed: FeedState, arrivals: FeedRow[]): FeedState {
     ({ id }) => !listed.has(id) && !feed.closedIds.includes(id),
   );
   const all = distinctRows([...feed.waiting, ...fresh]);
+  const { matches, sorted } = viewOf(feed.filter);
+  // One more than fit, so that `trim` finds where the list was cut.
   const waiting =
     all.length > maxRows
-      ? all.filter(viewOf(feed.filter).matches).slice(-maxRows)
+      ? sorted(all.filter(matches)).slice(0, maxRows + 1)
       : all;
   return feed.scrolled
     ? { ...feed, waiting }
