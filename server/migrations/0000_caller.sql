@@ -5,6 +5,15 @@ CREATE FUNCTION app.caller_id() RETURNS uuid LANGUAGE sql STABLE AS $$
   SELECT nullif(current_setting('app.caller_id', true), '')::uuid
 $$;
 
+-- A version 7 UUID. It starts with the time, so recent rows share index pages.
+CREATE FUNCTION app.new_id(made_at timestamptz DEFAULT clock_timestamp()) RETURNS uuid
+LANGUAGE sql AS $$
+  SELECT overlay(
+    translate(gen_random_uuid()::text, '-', '')
+    PLACING lpad(to_hex((date_part('epoch', made_at) * 1000)::bigint), 12, '0') || '7' FROM 1
+  )::uuid
+$$;
+
 -- Aborts the transaction. The server answers with this API error code.
 CREATE FUNCTION app.refuse(code text) RETURNS void LANGUAGE plpgsql AS $$
 BEGIN

@@ -1,5 +1,5 @@
 CREATE TABLE "account_events" (
-	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"id" uuid PRIMARY KEY DEFAULT app.new_id() NOT NULL,
 	"account_id" uuid NOT NULL,
 	"kind" text NOT NULL,
 	"reason" text,
@@ -10,7 +10,7 @@ CREATE TABLE "account_events" (
 --> statement-breakpoint
 ALTER TABLE "account_events" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
 CREATE TABLE "accounts" (
-	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"id" uuid PRIMARY KEY DEFAULT app.new_id() NOT NULL,
 	"role" text DEFAULT 'dealer' NOT NULL,
 	"status" text DEFAULT 'draft' NOT NULL,
 	"email" text NOT NULL,
@@ -49,7 +49,7 @@ CREATE TABLE "audit_log" (
 --> statement-breakpoint
 ALTER TABLE "audit_log" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
 CREATE TABLE "bids" (
-	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"id" uuid PRIMARY KEY DEFAULT app.new_id() NOT NULL,
 	"request_id" uuid NOT NULL,
 	"dealer_id" uuid NOT NULL,
 	"submitted_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
@@ -71,7 +71,7 @@ CREATE TABLE "bids" (
 --> statement-breakpoint
 ALTER TABLE "bids" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
 CREATE TABLE "templates" (
-	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"id" uuid PRIMARY KEY DEFAULT app.new_id() NOT NULL,
 	"dealer_id" uuid NOT NULL,
 	"name" text NOT NULL,
 	"product_type" text,
@@ -101,7 +101,7 @@ CREATE TABLE "sessions" (
 --> statement-breakpoint
 ALTER TABLE "sessions" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
 CREATE TABLE "deals" (
-	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"id" uuid PRIMARY KEY DEFAULT app.new_id() NOT NULL,
 	"bid_id" uuid NOT NULL,
 	"request_id" uuid NOT NULL,
 	"dealer_id" uuid NOT NULL,
@@ -126,7 +126,7 @@ CREATE TABLE "deals" (
 --> statement-breakpoint
 ALTER TABLE "deals" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
 CREATE TABLE "timeline_entries" (
-	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"id" uuid PRIMARY KEY DEFAULT app.new_id() NOT NULL,
 	"deal_id" uuid NOT NULL,
 	"kind" text NOT NULL,
 	"text" text DEFAULT '' NOT NULL,
@@ -137,7 +137,7 @@ CREATE TABLE "timeline_entries" (
 --> statement-breakpoint
 ALTER TABLE "timeline_entries" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
 CREATE TABLE "media" (
-	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"id" uuid PRIMARY KEY DEFAULT app.new_id() NOT NULL,
 	"owner_id" uuid NOT NULL,
 	"kind" text NOT NULL,
 	"content_hash" text NOT NULL,
@@ -148,7 +148,7 @@ CREATE TABLE "media" (
 --> statement-breakpoint
 ALTER TABLE "media" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
 CREATE TABLE "notifications" (
-	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"id" uuid PRIMARY KEY DEFAULT app.new_id() NOT NULL,
 	"account_id" uuid NOT NULL,
 	"type" text NOT NULL,
 	"result" text NOT NULL,
@@ -163,7 +163,7 @@ CREATE TABLE "notifications" (
 --> statement-breakpoint
 ALTER TABLE "notifications" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
 CREATE TABLE "partners" (
-	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"id" uuid PRIMARY KEY DEFAULT app.new_id() NOT NULL,
 	"name" text NOT NULL,
 	"key_hash" text,
 	"webhook_url" text,
@@ -174,7 +174,7 @@ CREATE TABLE "partners" (
 --> statement-breakpoint
 ALTER TABLE "partners" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
 CREATE TABLE "webhooks" (
-	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"id" uuid PRIMARY KEY DEFAULT app.new_id() NOT NULL,
 	"partner_id" uuid NOT NULL,
 	"type" text NOT NULL,
 	"data" jsonb NOT NULL,
@@ -185,7 +185,7 @@ CREATE TABLE "webhooks" (
 --> statement-breakpoint
 ALTER TABLE "webhooks" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
 CREATE TABLE "requests" (
-	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"id" uuid PRIMARY KEY DEFAULT app.new_id() NOT NULL,
 	"partner_id" uuid NOT NULL,
 	"deadline" timestamp (3) with time zone NOT NULL,
 	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL,

@@ -1,7 +1,7 @@
 -- Policies choose the rows that a role may touch. These grants choose the commands and columns.
 
 REVOKE EXECUTE ON ALL FUNCTIONS IN SCHEMA app FROM PUBLIC;
-GRANT EXECUTE ON FUNCTION app.caller_id, app.enqueue, app.queue_webhook
+GRANT EXECUTE ON FUNCTION app.caller_id, app.new_id, app.enqueue, app.queue_webhook
   TO chulgo_dealer, chulgo_reviewer, chulgo_partner;
 GRANT EXECUTE ON FUNCTION app.admit_bid TO chulgo_dealer;
 GRANT EXECUTE ON FUNCTION app.hold_approved_dealer TO chulgo_partner;

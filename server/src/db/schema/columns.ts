@@ -7,7 +7,10 @@ export const instant = customType<{ data: string; driverData: string }>({
   fromDriver: value => new Date(value).toISOString(),
 });
 
-export const id = () => uuid().primaryKey().defaultRandom();
+export const id = () =>
+  uuid()
+    .primaryKey()
+    .default(sql`app.new_id()`);
 
 export const stamp = () =>
   instant()
