@@ -9,6 +9,7 @@ import {
   type QuoteRequest,
 } from './request';
 import { text } from './text';
+import { readPercent, valueOrIssue } from './typedNumber';
 import { idSchema, instantSchema, pageQuerySchema, queryList } from './wire';
 
 export const termChoices = [12, 24, 36, 48, 60] as const;
@@ -47,9 +48,21 @@ export const bidFields = {
     .meta({ enum: [...termChoices] }),
   residualValue: wholeNumberWithin(0, limits.price, 'residual_range'),
   residualPct: z
-    .number()
-    .min(0, because('residual_range'))
-    .max(maxResidualPct, because('residual_range')),
+    .union([z.number(), z.string()])
+    .meta({
+      description: `0 to ${maxResidualPct}, as a number or as typed: "45.5%"`,
+    })
+    .transform((given, context) =>
+      typeof given === 'string'
+        ? valueOrIssue(readPercent(given), context)
+        : given,
+    )
+    .pipe(
+      z
+        .number()
+        .min(0, because('residual_range'))
+        .max(maxResidualPct, because('residual_range')),
+    ),
   services: z
     .array(serviceItemSchema)
     .max(serviceTypes.length)

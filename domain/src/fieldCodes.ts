@@ -32,6 +32,7 @@ export const fieldCodes = [
   'amount_negative',
   'amount_range',
   'amount_unit',
+  'amount_last_unit',
   'bad_percent',
   'payment_range',
   'term_choice',

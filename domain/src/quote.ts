@@ -1,12 +1,20 @@
 import type { Bid, BidTerms, Pricing } from './bid';
 
 type Financed = Pick<BidTerms, 'discount' | 'residualValue' | 'termMonths'>;
-type Quoted = Financed & Pick<BidTerms, 'monthlyPayment'>;
+export type Quoted = Financed & Pick<BidTerms, 'monthlyPayment'>;
 
-function prepaymentOf({ productType, downPayment, downPaymentKind }: Pricing) {
-  return productType === 'instalment' || downPaymentKind === 'prepayment'
-    ? downPayment
-    : 0;
+export const maxRatePct = 100;
+
+/** An instalment refunds nothing, so its down payment is never a deposit. */
+export function downPaymentKindOf({
+  productType,
+  downPaymentKind,
+}: Pick<Pricing, 'productType' | 'downPaymentKind'>) {
+  return productType === 'instalment' ? 'prepayment' : downPaymentKind;
+}
+
+export function prepaymentOf(request: Pricing): number {
+  return downPaymentKindOf(request) === 'prepayment' ? request.downPayment : 0;
 }
 
 /** The payment at each month's end for a yearly rate, before rounding. */
@@ -28,6 +36,29 @@ export function paymentAtRate(
   );
 }
 
+interface Assumptions {
+  price: number;
+  /** Taxes and fees that are financed along with the car. */
+  financedCosts: number;
+  ratePct: number;
+}
+
+/** The calculator's payment, or `null` when the terms leave nothing to pay. */
+export function calculatePayment(
+  terms: Financed,
+  request: Pricing,
+  { price, financedCosts, ratePct }: Assumptions,
+): number | null {
+  const payment = Math.round(
+    paymentAtRate(
+      terms,
+      { ...request, priceMax: price + financedCosts },
+      ratePct,
+    ),
+  );
+  return payment > 0 ? payment : null;
+}
+
 function impliedRatePct(terms: Quoted, request: Pricing): number | null {
   // A rental's payment also buys insurance and tax, so no rate explains it.
   if (request.productType === 'rental') {
@@ -38,7 +69,7 @@ function impliedRatePct(terms: Quoted, request: Pricing): number | null {
   if (Math.abs(excessAt(0)) <= 1) {
     return 0;
   }
-  let [low, high] = [0, 100];
+  let [low, high] = [0, maxRatePct];
   if (excessAt(low) < 0 || excessAt(high) > 0) {
     return null;
   }

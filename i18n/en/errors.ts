@@ -61,6 +61,7 @@ export default {
     amount_negative: 'An amount can’t be negative.',
     amount_range: 'Enter one amount, not a range.',
     amount_unit: 'Check the units, as in 52만 5천.',
+    amount_last_unit: 'Add the last unit, as in 1억 2천만 or 52만 5천.',
     bad_percent: 'Enter a percentage like 45 or 45.5.',
     payment_range: 'Enter ₩10,000 to ₩10,000,000.',
     term_choice: 'The term must be 12, 24, 36, 48 or 60 months.',

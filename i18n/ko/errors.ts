@@ -60,6 +60,7 @@ export default {
     amount_negative: '금액은 음수일 수 없어요.',
     amount_range: '범위가 아닌 금액 하나만 입력해 주세요.',
     amount_unit: '단위를 확인해 주세요. 예: 52만 5천',
+    amount_last_unit: '1억 2천만, 52만 5천처럼 마지막 단위까지 입력해 주세요.',
     bad_percent: '45 또는 45.5처럼 입력해 주세요.',
     payment_range: '1만 원에서 1,000만 원 사이로 입력해 주세요.',
     term_choice: '계약 기간은 12, 24, 36, 48, 60개월 중 하나여야 해요.',
