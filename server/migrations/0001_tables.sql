@@ -31,6 +31,7 @@ CREATE TABLE "accounts" (
 	"suspend_reason" text,
 	"push_opt_in" jsonb DEFAULT '{"newRequest":true,"selection":true}'::jsonb NOT NULL,
 	"mail_matching_requests" boolean DEFAULT false NOT NULL,
+	"search_text" text GENERATED ALWAYS AS (translate(lower(normalize(name || chr(10) || dealership || chr(10) || email || chr(10) || phone, nfkc)), ' -', '')) STORED,
 	"consented_at" timestamp (3) with time zone,
 	"submitted_at" timestamp (3) with time zone,
 	"first_approved_at" timestamp (3) with time zone,
@@ -39,6 +40,12 @@ CREATE TABLE "accounts" (
 );
 --> statement-breakpoint
 ALTER TABLE "accounts" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "suspension_marks" (
+	"hash" text PRIMARY KEY NOT NULL,
+	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL
+);
+--> statement-breakpoint
+ALTER TABLE "suspension_marks" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
 CREATE TABLE "audit_log" (
 	"id" bigint PRIMARY KEY GENERATED ALWAYS AS IDENTITY (sequence name "audit_log_id_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
 	"actor_id" uuid,
@@ -87,6 +94,31 @@ CREATE TABLE "templates" (
 );
 --> statement-breakpoint
 ALTER TABLE "templates" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "attempts" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"key" text NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+ALTER TABLE "attempts" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "codes" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"key" text NOT NULL,
+	"use" text NOT NULL,
+	"account_id" uuid,
+	"hash" text,
+	"tries" integer NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "codes_key_unique" UNIQUE("key")
+);
+--> statement-breakpoint
+ALTER TABLE "codes" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "known_networks" (
+	"key" text PRIMARY KEY NOT NULL,
+	"account_id" uuid NOT NULL
+);
+--> statement-breakpoint
+ALTER TABLE "known_networks" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
 CREATE TABLE "passwords" (
 	"account_id" uuid PRIMARY KEY NOT NULL,
 	"hash" text NOT NULL
@@ -218,6 +250,8 @@ ALTER TABLE "accounts" ADD CONSTRAINT "accounts_id_card_id_media_id_fk" FOREIGN 
 ALTER TABLE "bids" ADD CONSTRAINT "bids_request_id_requests_id_fk" FOREIGN KEY ("request_id") REFERENCES "public"."requests"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "bids" ADD CONSTRAINT "bids_dealer_id_accounts_id_fk" FOREIGN KEY ("dealer_id") REFERENCES "public"."accounts"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "templates" ADD CONSTRAINT "templates_dealer_id_accounts_id_fk" FOREIGN KEY ("dealer_id") REFERENCES "public"."accounts"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "codes" ADD CONSTRAINT "codes_account_id_accounts_id_fk" FOREIGN KEY ("account_id") REFERENCES "public"."accounts"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "known_networks" ADD CONSTRAINT "known_networks_account_id_accounts_id_fk" FOREIGN KEY ("account_id") REFERENCES "public"."accounts"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "passwords" ADD CONSTRAINT "passwords_account_id_accounts_id_fk" FOREIGN KEY ("account_id") REFERENCES "public"."accounts"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_account_id_accounts_id_fk" FOREIGN KEY ("account_id") REFERENCES "public"."accounts"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "deals" ADD CONSTRAINT "deals_bid_id_bids_id_fk" FOREIGN KEY ("bid_id") REFERENCES "public"."bids"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -241,6 +275,9 @@ CREATE INDEX "accounts_id_card_id_index" ON "accounts" USING btree ("id_card_id"
 CREATE INDEX "audit_log_created_at_index" ON "audit_log" USING btree ("created_at");--> statement-breakpoint
 CREATE INDEX "bids_dealer_id_submitted_at_id_index" ON "bids" USING btree ("dealer_id","submitted_at","id");--> statement-breakpoint
 CREATE INDEX "templates_dealer_id_updated_at_id_index" ON "templates" USING btree ("dealer_id","updated_at","id");--> statement-breakpoint
+CREATE INDEX "attempts_key_expires_at_index" ON "attempts" USING btree ("key","expires_at");--> statement-breakpoint
+CREATE INDEX "codes_account_id_index" ON "codes" USING btree ("account_id");--> statement-breakpoint
+CREATE INDEX "known_networks_account_id_index" ON "known_networks" USING btree ("account_id");--> statement-breakpoint
 CREATE INDEX "sessions_account_id_index" ON "sessions" USING btree ("account_id");--> statement-breakpoint
 CREATE INDEX "deals_dealer_id_created_at_id_index" ON "deals" USING btree ("dealer_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "deals_dealer_id_stage_stage_changed_at_index" ON "deals" USING btree ("dealer_id","stage","stage_changed_at");--> statement-breakpoint
@@ -261,6 +298,7 @@ CREATE POLICY "dealer_select" ON "accounts" AS PERMISSIVE FOR SELECT TO "chulgo_
 CREATE POLICY "dealer_update" ON "accounts" AS PERMISSIVE FOR UPDATE TO "chulgo_dealer" USING ("accounts"."id" = (select app.caller_id())) WITH CHECK ("accounts"."status" in ('pending', (select current_setting('app.caller_standing', true))));--> statement-breakpoint
 CREATE POLICY "reviewer_all" ON "accounts" AS PERMISSIVE FOR ALL TO "chulgo_reviewer" USING ("accounts"."role" = 'dealer' or "accounts"."id" = (select app.caller_id()));--> statement-breakpoint
 CREATE POLICY "partner_select" ON "accounts" AS PERMISSIVE FOR SELECT TO "chulgo_partner" USING ("accounts"."role" = 'dealer' and "accounts"."status" = 'approved' and "accounts"."deleted_at" is null);--> statement-breakpoint
+CREATE POLICY "reviewer_select" ON "suspension_marks" AS PERMISSIVE FOR SELECT TO "chulgo_reviewer" USING (true);--> statement-breakpoint
 CREATE POLICY "dealer_insert" ON "audit_log" AS PERMISSIVE FOR INSERT TO "chulgo_dealer" WITH CHECK ("audit_log"."actor_id" = (select app.caller_id()));--> statement-breakpoint
 CREATE POLICY "reviewer_insert" ON "audit_log" AS PERMISSIVE FOR INSERT TO "chulgo_reviewer" WITH CHECK ("audit_log"."actor_id" = (select app.caller_id()));--> statement-breakpoint
 CREATE POLICY "dealer_select" ON "bids" AS PERMISSIVE FOR SELECT TO "chulgo_dealer" USING ("bids"."dealer_id" = (select app.caller_id()) and (select current_setting('app.caller_standing', true)) = 'approved');--> statement-breakpoint

@@ -18,7 +18,7 @@ GRANT UPDATE (language, status, reject_reason, suspend_reason, first_approved_at
 GRANT SELECT (id, status, name, dealership, intro, specialty_brands, photo_id)
   ON accounts TO chulgo_partner;
 GRANT INSERT ON account_events, audit_log TO chulgo_dealer, chulgo_reviewer;
-GRANT SELECT ON account_events TO chulgo_reviewer;
+GRANT SELECT ON account_events, suspension_marks TO chulgo_reviewer;
 
 -- Requests
 GRANT SELECT (

@@ -6,5 +6,6 @@ import { OperatorController } from './operator.controller';
 @Module({
   controllers: [MeController, OperatorController],
   providers: [MeService],
+  exports: [MeService],
 })
 export class AccountsModule {}

@@ -1,8 +1,8 @@
 import { Controller, Get } from '@nestjs/common';
-import addressparser from 'nodemailer/lib/addressparser';
 import { operatorSchema, type Operator } from '@chulgo/domain';
 import { AllowAnyone } from '../http/access';
 import { Answers } from '../http/contract';
+import { supportEmailOf } from '../mail/supportEmail';
 import { Settings } from '../settings';
 
 @Controller('operator')
@@ -14,9 +14,8 @@ export class OperatorController {
   @Answers(200, operatorSchema)
   read(): Operator {
     const { settings } = this;
-    const [sender] = addressparser(settings.MAIL_FROM, { flatten: true });
     return {
-      supportEmail: settings.SUPPORT_EMAIL ?? sender?.address ?? '',
+      supportEmail: supportEmailOf(settings),
       supportPhone: settings.SUPPORT_PHONE ?? null,
       retentionDays: {
         idCard: settings.KEEP_ID_CARD_DAYS,

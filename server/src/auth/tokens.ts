@@ -14,3 +14,8 @@ export function isPartnerKey(token: string): boolean {
 export function hashToken(token: string): string {
   return hash('sha256', token, 'base64url');
 }
+
+/** Lets values be recognised again without being stored. */
+export function fingerprint(...values: string[]): string {
+  return hashToken(JSON.stringify(values));
+}

@@ -1,4 +1,4 @@
-import { sql } from 'drizzle-orm';
+import { sql, type SQL } from 'drizzle-orm';
 import {
   boolean,
   index,
@@ -21,6 +21,10 @@ import {
 import { id, instant, stamp } from './columns';
 import { media } from './media';
 import { allow, callerStanding, isCaller } from './policies';
+
+/** Both sides of a search for a dealer, without case, width, spaces or dashes. */
+export const folded = (value: SQL) =>
+  sql`translate(lower(normalize(${value}, nfkc)), ' -', '')`;
 
 /** Dealers and reviewers. A deleted account keeps an emptied row, for its past bids and deals. */
 export const accounts = pgTable(
@@ -55,6 +59,11 @@ export const accounts = pgTable(
       .notNull()
       .default({ newRequest: true, selection: true }),
     mailMatchingRequests: boolean().notNull().default(false),
+    searchText: text().generatedAlwaysAs(
+      folded(
+        sql`name || chr(10) || dealership || chr(10) || email || chr(10) || phone`,
+      ),
+    ),
     consentedAt: instant(),
     submittedAt: instant(),
     firstApprovedAt: instant(),
@@ -112,4 +121,11 @@ export const accountEvents = pgTable(
     allow('dealer', 'insert', isCaller(table.accountId)),
     allow('reviewer', 'all', sql`true`),
   ],
+);
+
+/** Hashes of the address, phone and ID image of each dealer who deleted a suspended account. */
+export const suspensionMarks = pgTable(
+  'suspension_marks',
+  { hash: text().primaryKey(), createdAt: stamp() },
+  () => [allow('reviewer', 'select', sql`true`)],
 );

@@ -1,0 +1,40 @@
+import { availableParallelism } from 'node:os';
+import { Injectable } from '@nestjs/common';
+import { hash, verify } from '@node-rs/argon2';
+import { dictionary } from '@zxcvbn-ts/language-common';
+import pLimit from 'p-limit';
+import { invalid, Refusal } from '../http/refusal';
+
+// Argon2id is the library's default algorithm.
+const cost = { memoryCost: 19 * 1024, timeCost: 2, parallelism: 1 };
+const maxWaiting = 200;
+
+const commonPasswords = new Set(dictionary['passwords-common']);
+
+/** Hashes a few passwords at a time, so that a burst of sign-ins leaves cores and threads for bids. */
+@Injectable()
+export class Hasher {
+  private readonly limit = pLimit(availableParallelism() > 4 ? 2 : 1);
+
+  async hashNew(password: string): Promise<string> {
+    if (commonPasswords.has(password.toLowerCase())) {
+      throw invalid({ password: 'password_common' });
+    }
+    return this.inTurn(() => hash(password, cost));
+  }
+
+  /** Takes as long when there is no hash, so the time doesn't show who has an account. */
+  matches(stored: string | null, password: string): Promise<boolean> {
+    return this.inTurn(() =>
+      stored
+        ? verify(stored, password)
+        : hash(password, cost).then(() => false),
+    );
+  }
+
+  private inTurn<Result>(work: () => Promise<Result>): Promise<Result> {
+    return this.limit.pendingCount < maxWaiting
+      ? this.limit(work)
+      : Promise.reject(new Refusal('unavailable', { retryAfterSeconds: 5 }));
+  }
+}
