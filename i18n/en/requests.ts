@@ -1,1 +1,26 @@
-export default {};
+export default {
+  subtitle: 'Open for bids, updated live',
+  myBids: 'My bids',
+  templates: 'Templates',
+  search: 'Search brand, model or trim',
+  unbid: 'Not bid yet',
+  closingSoon: 'Closing soon',
+  arrivals_one: '{{total}} new request',
+  arrivals_other: '{{total}} new requests',
+  empty: 'No open requests right now',
+  emptyDetail: 'New ones appear here as they arrive.',
+  noMatch: 'No open requests match your filters',
+  noMatchOffline:
+    'Offline, only the requests saved on this phone are searched.',
+  clearFilters: 'Clear filters',
+  filters: 'Filters',
+  productTypes: 'Product types',
+  brands: 'Brands',
+  regions: 'Regions',
+  minPrice: 'Minimum price',
+  maxPrice: 'Maximum price',
+  noLimit: 'No limit',
+  chip: { minPrice: 'From {{amount}}', maxPrice: 'Up to {{amount}}' },
+  reset: 'Reset',
+  apply: 'Apply',
+};

@@ -1,3 +1,27 @@
 import type en from '../en/requests';
 
-export default {} satisfies typeof en;
+export default {
+  subtitle: '새 요청이 실시간으로 올라와요',
+  myBids: '내 입찰',
+  templates: '템플릿',
+  search: '브랜드, 모델, 트림 검색',
+  unbid: '미입찰만',
+  closingSoon: '마감 임박순',
+  arrivals_one: '새 요청 {{total}}건',
+  arrivals_other: '새 요청 {{total}}건',
+  empty: '지금은 입찰할 요청이 없어요',
+  emptyDetail: '새 요청이 들어오면 바로 보여 드릴게요.',
+  noMatch: '조건에 맞는 견적 요청이 없어요',
+  noMatchOffline: '오프라인에서는 휴대폰에 저장된 요청만 찾아요.',
+  clearFilters: '필터 지우기',
+  filters: '필터',
+  productTypes: '상품',
+  brands: '브랜드',
+  regions: '지역',
+  minPrice: '최저 차량가',
+  maxPrice: '최고 차량가',
+  noLimit: '제한 없음',
+  chip: { minPrice: '{{amount}} 이상', maxPrice: '{{amount}} 이하' },
+  reset: '초기화',
+  apply: '적용',
+} satisfies typeof en;

@@ -1,18 +1,7 @@
 import type { StaticScreenProps } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { useTranslation } from 'react-i18next';
 import type { BidStatus, Period } from '@chulgo/domain';
-import { Placeholder } from '../../components/Placeholder';
-import { Screen } from '../../components/Screen';
-
-function RequestList() {
-  const { t } = useTranslation();
-  return (
-    <Screen title={t('common.tabs.requests')}>
-      <Placeholder />
-    </Screen>
-  );
-}
+import { RequestList } from './RequestList';
 
 function RequestDetail(_props: StaticScreenProps<{ requestId: string }>) {
   return <RequestList />;

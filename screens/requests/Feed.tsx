@@ -1,0 +1,87 @@
+import { useScrollToTop } from '@react-navigation/native';
+import { memo, useCallback, useEffect, useRef, useState } from 'react';
+import {
+  FlatList,
+  type ListRenderItem,
+  type NativeScrollEvent,
+  type NativeSyntheticEvent,
+} from 'react-native';
+import type { FeedRow } from '@chulgo/domain';
+import { usePullToRefresh } from '../../components/usePullToRefresh';
+import { loadFeed } from '../../store/feed/load';
+import { selectFeedRows, selectFilter } from '../../store/feed/selectors';
+import { returnedToTop, scrolledAway } from '../../store/feed/slice';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { layout } from '../../styles';
+import { ArrivalsPill } from './ArrivalsPill';
+import { EmptyFeed, FeedEnd, FeedStart } from './FeedStates';
+import { RequestCard } from './RequestCard';
+
+const topTolerance = 8;
+const holdPosition = { minIndexForVisible: 0 };
+
+const renderRow: ListRenderItem<FeedRow> = ({ item }) => (
+  <RequestCard row={item} />
+);
+
+/** A list reports its end only once, so a report made during another load is kept for later. */
+function useLoadMore() {
+  const dispatch = useAppDispatch();
+  const [wanted, setWanted] = useState(false);
+  const isDue = useAppSelector(({ feed }) => wanted && !feed.load);
+  useEffect(() => {
+    if (isDue) {
+      setWanted(false);
+      void dispatch(loadFeed('more'));
+    }
+  }, [isDue, dispatch]);
+  return () => setWanted(true);
+}
+
+export const Feed = memo(() => {
+  const dispatch = useAppDispatch();
+  const rows = useAppSelector(selectFeedRows);
+  const filter = useAppSelector(selectFilter);
+  const scrolled = useAppSelector(({ feed }) => feed.scrolled);
+  const refreshControl = usePullToRefresh(() => dispatch(loadFeed('refresh')));
+  const loadMore = useLoadMore();
+  const list = useRef<FlatList<FeedRow>>(null);
+  useScrollToTop(list);
+
+  const goToTop = useCallback(() => {
+    list.current?.scrollToOffset({ offset: 0, animated: false });
+    dispatch(returnedToTop());
+  }, [dispatch]);
+  useEffect(goToTop, [goToTop, filter]);
+
+  function onScroll({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>) {
+    const isAway = nativeEvent.contentOffset.y > topTolerance;
+    if (isAway !== scrolled) {
+      dispatch(isAway ? scrolledAway() : returnedToTop());
+    }
+  }
+
+  return (
+    <>
+      <FlatList
+        ref={list}
+        testID="feed"
+        data={rows}
+        renderItem={renderRow}
+        initialNumToRender={6}
+        maxToRenderPerBatch={3}
+        windowSize={5}
+        maintainVisibleContentPosition={scrolled ? holdPosition : undefined}
+        onScroll={onScroll}
+        onEndReached={loadMore}
+        refreshControl={refreshControl}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={[layout.grow, layout.gutter]}
+        ListHeaderComponent={rows.length > 0 ? FeedStart : null}
+        ListEmptyComponent={EmptyFeed}
+        ListFooterComponent={rows.length > 0 ? FeedEnd : null}
+      />
+      <ArrivalsPill onPress={goToTop} />
+    </>
+  );
+});

@@ -1,0 +1,100 @@
+import type { TFunction } from 'i18next';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import type { FeedFilter } from '@chulgo/domain';
+import { Chip } from '../../components/Chip';
+import { IconButton } from '../../components/IconButton';
+import { SearchField } from '../../components/SearchField';
+import { useFormat, type Format } from '../../i18n/useFormat';
+import { layout } from '../../styles';
+import { spacing } from '../../theme';
+import { useFilter } from './useFilter';
+
+/** What was chosen in the sheet, each with the change that takes it back. */
+function conditionsOf(filter: FeedFilter, t: TFunction, format: Format) {
+  function listed<Value>(
+    name: keyof FeedFilter,
+    values: Value[] | undefined,
+    label: (value: Value) => string,
+  ) {
+    return (values ?? []).map(value => ({
+      label: label(value),
+      undo: { [name]: values?.filter(other => other !== value) },
+    }));
+  }
+  const prices = (['minPrice', 'maxPrice'] as const).flatMap(name => {
+    const price = filter[name];
+    return price === undefined
+      ? []
+      : {
+          label: t(`requests.chip.${name}`, {
+            amount: format.priceRange(price, price),
+          }),
+          undo: { [name]: undefined },
+        };
+  });
+  return [
+    ...listed('productType', filter.productType, type =>
+      t(`labels.product.${type}`),
+    ),
+    ...listed('brand', filter.brand, format.brand),
+    ...prices,
+    ...listed('region', filter.region, format.region),
+  ];
+}
+
+export function FilterBar({ onOpenSheet }: { onOpenSheet(): void }) {
+  const { t } = useTranslation();
+  const { filter, change } = useFilter();
+  const conditions = conditionsOf(filter, t, useFormat());
+  const closingFirst = filter.sort === 'closing';
+  return (
+    <>
+      <View style={layout.row}>
+        <View style={layout.fill}>
+          <SearchField
+            label={t('requests.search')}
+            value={filter.q ?? ''}
+            onSearch={q => change({ q })}
+          />
+        </View>
+        <IconButton
+          icon="options-outline"
+          label={t('requests.filters')}
+          count={conditions.length}
+          onPress={onOpenSheet}
+        />
+      </View>
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        keyboardShouldPersistTaps="handled"
+        style={styles.chips}
+        contentContainerStyle={[layout.row, layout.gutter]}
+      >
+        {conditions.map(({ label, undo }) => (
+          <Chip
+            key={label}
+            removable
+            label={label}
+            onPress={() => change(undo)}
+          />
+        ))}
+        <Chip
+          label={t('requests.unbid')}
+          selected={Boolean(filter.unbid)}
+          onPress={() => change({ unbid: !filter.unbid })}
+        />
+        <Chip
+          label={t('requests.closingSoon')}
+          selected={closingFirst}
+          onPress={() => change({ sort: closingFirst ? 'newest' : 'closing' })}
+        />
+      </ScrollView>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  chips: { marginHorizontal: -spacing.lg, marginVertical: -spacing.xs },
+});
