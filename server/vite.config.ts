@@ -6,7 +6,11 @@ export default defineConfig({
     target: 'node20',
     sourcemap: true,
     rolldownOptions: {
-      input: { main: 'src/main.ts', admin: 'src/admin.ts' },
+      input: {
+        main: 'src/main.ts',
+        admin: 'src/admin.ts',
+        heicToJpeg: 'src/media/heicToJpeg.js',
+      },
       // A flat `dist` is as deep as `src`, so both find `../migrations`.
       output: { chunkFileNames: '[name]-[hash].js' },
     },

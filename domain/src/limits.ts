@@ -24,6 +24,7 @@ export const limits = {
   imageSide: 2_560,
   dealPhotos: 5,
   dealTimeline: 500,
-  unattachedUploads: 30,
+  unattachedUploads: 100,
+  waitingUploads: 100,
   streamsPerAccount: 10,
 } as const;

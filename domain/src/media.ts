@@ -21,7 +21,10 @@ export const mediaPathSchema = z
       path.startsWith(prefix) && idSchema.safeParse(mediaIdOf(path)).success,
   );
 
-export const uploadQuerySchema = z.object({ kind: z.enum(mediaKinds) });
+export const uploadQuerySchema = z.object({
+  kind: z.enum(mediaKinds),
+  id: idSchema.optional(),
+});
 export type UploadQuery = z.infer<typeof uploadQuerySchema>;
 
 export const uploadedSchema = z.object({ path: z.string() });
