@@ -2,14 +2,7 @@ import { once } from 'node:events';
 import type { AddressInfo } from 'node:net';
 import { simpleParser } from 'mailparser';
 import { SMTPServer } from 'smtp-server';
-
-export interface Mail {
-  /** The envelope's recipients. */
-  to: string[];
-  subject: string;
-  text: string;
-  receivedAt: string;
-}
+import type { Mail } from './mail';
 
 /** A real SMTP server on loopback that keeps what it is sent. */
 export async function startSmtpInbox(port = 0, mails: Mail[] = []) {

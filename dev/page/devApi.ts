@@ -12,7 +12,7 @@ import {
   type RequestInput,
 } from '@chulgo/domain';
 import { sampleCustomer } from '../sample/requests';
-import type { Mail } from '../smtpInbox';
+import type { Mail } from '../mail';
 
 export const asPartner = '/dev/as-partner';
 const requests = `${asPartner}/partner/requests`;

@@ -5,7 +5,7 @@ import { bids, requests } from '../../server/src/db/schema';
 import { partnerRequestColumns } from '../../server/src/partner/requestRow';
 import type { RunningServer } from '../../server/src/server';
 import type { Simulator } from '../seed/seed';
-import type { Mail } from '../smtpInbox';
+import type { Mail } from '../mail';
 import { forward } from './forward';
 
 const listLength = 50;
