@@ -1,9 +1,11 @@
 import { Injectable } from '@nestjs/common';
+import { LRUCache } from 'lru-cache';
 import {
   bidErrorsFor,
   bidTermsOf,
   type Bid,
   type BidInput,
+  type Pricing,
 } from '@chulgo/domain';
 import type { Caller } from '../db/caller';
 import { Database } from '../db/database';
@@ -20,6 +22,9 @@ import { withFigures } from './bidView';
 
 @Injectable()
 export class BiddingService {
+  /** A request's pricing never changes. Remembering it makes a bid one round trip. */
+  private readonly pricings = new LRUCache<string, Pricing>({ max: 50_000 });
+
   constructor(private readonly db: Database) {}
 
   async place(
@@ -27,10 +32,9 @@ export class BiddingService {
     requestId: string,
     input: BidInput,
   ): Promise<Bid> {
-    const [rows] = await this.db.batch(caller, tx => [
-      selectPricing(tx, { requestId }),
-    ]);
-    const pricing = found(rows);
+    const pricing =
+      this.pricings.get(requestId) ??
+      (await this.readPricing(caller, requestId));
     const errors = bidErrorsFor(input, pricing);
     if (Object.keys(errors).length > 0) {
       // There is no use in correcting a bid that is late.
@@ -51,5 +55,17 @@ export class BiddingService {
       selectMyBid(tx, { requestId }),
     ]);
     found(mine);
+  }
+
+  private async readPricing(
+    caller: Caller,
+    requestId: string,
+  ): Promise<Pricing> {
+    const [rows] = await this.db.batch(caller, tx => [
+      selectPricing(tx, { requestId }),
+    ]);
+    const pricing = found(rows);
+    this.pricings.set(requestId, pricing);
+    return pricing;
   }
 }

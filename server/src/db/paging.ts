@@ -5,6 +5,10 @@ import { invalid } from '../http/refusal';
 
 const positionSchema = z.tuple([instantSchema.endsWith('Z'), idSchema]);
 
+export function cursorAt(at: string | null, id: string): string {
+  return Buffer.from(`${at} ${id}`).toString('base64url');
+}
+
 export function readCursor(cursor: string): { at: string; id: string } {
   const position = positionSchema.safeParse(
     Buffer.from(cursor, 'base64url').toString().split(' '),
@@ -43,8 +47,6 @@ export function toPage<Row extends { id: string }>(
   const last = rows.length > limit ? rows[limit - 1] : undefined;
   return {
     items: rows.slice(0, limit),
-    nextCursor: last
-      ? Buffer.from(`${instantOf(last)} ${last.id}`).toString('base64url')
-      : null,
+    nextCursor: last ? cursorAt(instantOf(last), last.id) : null,
   };
 }

@@ -1,68 +1,43 @@
 import { Injectable } from '@nestjs/common';
-import { and, gte, lte, or, sql } from 'drizzle-orm';
-import {
-  regionKey,
-  searchWords,
-  type FeedQuery,
-  type FeedRow,
-  type Page,
-} from '@chulgo/domain';
+import { sql } from 'drizzle-orm';
+import type { FeedQuery } from '@chulgo/domain';
 import type { Caller } from '../db/caller';
 import { Database } from '../db/database';
-import { keyset, toPage } from '../db/paging';
+import { isoInstant, selectJsonPage, toJsonPage } from '../db/jsonPage';
+import { preparedByShape, type Given } from '../db/prepared';
 import { bids, requests } from '../db/schema';
-import { isAnyOf } from '../db/select';
-import { isMyBidOnRequest, isOpen, requestColumns } from './requestView';
+import { feedClauses, feedValuesOf, type FeedValueName } from './feed.query';
+import { isMyBidOnRequest, requestColumns } from './requestView';
+
+const rowColumns = Object.entries({
+  ...requestColumns,
+  deadline: isoInstant(requests.deadline),
+  createdAt: isoInstant(requests.createdAt),
+  myBidStatus: bids.status,
+}).map(([name, column]) => [name, sql`${column}`.as(name)] as const);
+
+const selectPage = preparedByShape(
+  (db, given: Given<FeedValueName | 'rowsToRead'>) => {
+    const { where, order } = feedClauses(given);
+    const rows = db
+      .select(Object.fromEntries(rowColumns))
+      .from(requests)
+      .leftJoin(bids, isMyBidOnRequest)
+      .where(where)
+      .orderBy(...order)
+      .limit(sql.placeholder('rowsToRead'));
+    return selectJsonPage(db, rows.as('item'), sql.placeholder('limit'));
+  },
+);
 
 @Injectable()
 export class FeedService {
   constructor(private readonly db: Database) {}
 
-  async page(caller: Caller, query: FeedQuery): Promise<Page<FeedRow>> {
-    const by = query.sort === 'closing' ? 'deadline' : 'createdAt';
-    const sorted = keyset(
-      requests[by],
-      requests.id,
-      by === 'deadline' ? 'asc' : 'desc',
-    );
-    const [rows] = await this.db.batch(caller, tx => [
-      tx
-        .select({ ...requestColumns, myBidStatus: bids.status })
-        .from(requests)
-        .leftJoin(bids, isMyBidOnRequest)
-        .where(
-          and(
-            isOpen,
-            sorted.after(query.cursor),
-            query.productType?.length
-              ? isAnyOf(requests.productType, query.productType)
-              : undefined,
-            query.brand?.length
-              ? isAnyOf(requests.brand, query.brand)
-              : undefined,
-            query.minPrice === undefined
-              ? undefined
-              : gte(requests.priceMax, query.minPrice),
-            query.maxPrice === undefined
-              ? undefined
-              : lte(requests.priceMin, query.maxPrice),
-            or(
-              ...(query.region ?? []).map(
-                region =>
-                  sql`starts_with(${requests.regionKey}, ${regionKey(region)})`,
-              ),
-            ),
-            ...searchWords(query.q ?? '').map(
-              word => sql`strpos(${requests.searchText}, ${word}) > 0`,
-            ),
-            query.unbid
-              ? sql`${bids.status} is distinct from 'submitted'`
-              : undefined,
-          ),
-        )
-        .orderBy(...sorted.order)
-        .limit(query.limit + 1),
-    ]);
-    return toPage(rows, query.limit, row => row[by]);
+  /** A page of feed rows, already JSON. */
+  async page(caller: Caller, query: FeedQuery): Promise<string> {
+    const values = { ...feedValuesOf(query), rowsToRead: query.limit + 1 };
+    const [page] = await this.db.batch(caller, tx => [selectPage(tx, values)]);
+    return toJsonPage(page, values.closingFirst ? 'deadline' : 'createdAt');
   }
 }

@@ -1,4 +1,4 @@
-import { Controller, Get, Query } from '@nestjs/common';
+import { Controller, Get, Header, Query } from '@nestjs/common';
 import {
   feedQuerySchema,
   feedRowSchema,
@@ -22,6 +22,7 @@ export class RequestsController {
   @Get()
   @Allow('approved')
   @Answers(200, pageOf(feedRowSchema))
+  @Header('content-type', 'application/json; charset=utf-8')
   list(
     @Calling() caller: Caller,
     @Query({ schema: feedQuerySchema }) query: FeedQuery,

@@ -1,0 +1,49 @@
+import { and, gte, lte, sql, type SQLWrapper } from 'drizzle-orm';
+import { regionKey, searchWords, type FeedQuery } from '@chulgo/domain';
+import { keyset, readCursor } from '../db/paging';
+import { bids, requests } from '../db/schema';
+import { isOpen } from './requestView';
+
+const unlessEmpty = (list?: string[]) => (list?.length ? list : undefined);
+
+const containing = (word: string) => `%${word.replace(/[\\%_]/g, '\\$&')}%`;
+
+/** The values that the feed's SQL takes. A filter that is not in use is `undefined`. */
+export function feedValuesOf(query: FeedQuery) {
+  const after = query.cursor ? readCursor(query.cursor) : undefined;
+  return {
+    closingFirst: query.sort === 'closing' || undefined,
+    afterAt: after?.at,
+    afterId: after?.id,
+    productTypes: unlessEmpty(query.productType),
+    brands: unlessEmpty(query.brand),
+    minPrice: query.minPrice,
+    maxPrice: query.maxPrice,
+    regions: unlessEmpty(query.region?.map(regionKey)),
+    patterns: unlessEmpty(searchWords(query.q ?? '').map(containing)),
+    unbid: query.unbid || undefined,
+    limit: query.limit,
+  };
+}
+
+export type FeedValueName = keyof ReturnType<typeof feedValuesOf>;
+
+/** For a query on `requests`, with the caller's own bid joined. */
+export function feedClauses(given: Partial<Record<FeedValueName, SQLWrapper>>) {
+  const sorted = given.closingFirst
+    ? keyset(requests.deadline, requests.id, 'asc')
+    : keyset(requests.createdAt, requests.id, 'desc');
+  const where = and(
+    isOpen,
+    given.afterAt && sorted.beyond({ at: given.afterAt, id: given.afterId }),
+    given.productTypes &&
+      sql`${requests.productType} = any(${given.productTypes})`,
+    given.brands && sql`${requests.brand} = any(${given.brands})`,
+    given.minPrice && gte(requests.priceMax, given.minPrice),
+    given.maxPrice && lte(requests.priceMin, given.maxPrice),
+    given.regions && sql`${requests.regionKey} ^@ any(${given.regions})`,
+    given.patterns && sql`${requests.searchText} like all(${given.patterns})`,
+    given.unbid && sql`${bids.status} is distinct from 'submitted'`,
+  );
+  return { where, order: sorted.order };
+}
