@@ -53,17 +53,22 @@ export const dealSummarySchema = z.object({
 });
 export type DealSummary = z.infer<typeof dealSummarySchema>;
 
+export const dealDateFields = [
+  'contractDate',
+  'deliveryDate',
+  'followUpDate',
+] as const;
+export type DealDateField = (typeof dealDateFields)[number];
+
 export const timelineKinds = [
   'note',
   'call',
   'text',
   'stage',
-  'contractDate',
-  'deliveryDate',
-  'followUpDate',
+  ...dealDateFields,
 ] as const;
 
-const timelineEntrySchema = z.object({
+export const timelineEntrySchema = z.object({
   id: idSchema,
   kind: z.enum(timelineKinds),
   text: z.string(),
@@ -86,6 +91,7 @@ export const dealSchema = dealSummarySchema.extend({
   photoPaths: z.array(z.string()),
   cancelReason: z.string().nullable(),
   cancelledBy: z.enum(cancellers).nullable(),
+  /** The latest entry first. */
   timeline: z.array(timelineEntrySchema),
   bid: bidSchema,
   request: quoteRequestSchema,

@@ -1,4 +1,5 @@
 export * from './account';
+export * from './agenda';
 export * from './auth';
 export * from './bid';
 export * from './bidTerms';
@@ -23,6 +24,7 @@ export * from './quoteChecks';
 export * from './regions';
 export * from './request';
 export * from './review';
+export * from './stages';
 export * from './template';
 export * from './text';
 export * from './typedNumber';
