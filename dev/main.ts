@@ -1,11 +1,11 @@
 import { once } from 'node:events';
-import { mkdir } from 'node:fs/promises';
 import { createServer } from 'node:net';
 import { join } from 'node:path';
 import { exitWith, OperatorError } from '../server/src/operatorError';
 import { startServer } from '../server/src/server';
 import { readSettings, type Settings } from '../server/src/settings';
 import { databaseUrl } from './postgres';
+import { writeDrawnPhotos } from './seed/photos';
 import { databaseNameOf, prepareDatabase } from './seed/prepareDatabase';
 import { startSmtpInbox } from './smtpInbox';
 import { devRoutes } from './vite/devRoutes';
@@ -41,8 +41,8 @@ async function start() {
   });
   await assertPortIsFree(settings);
   const simulator = await prepareDatabase(databaseUrl);
-  await mkdir(settings.MEDIA_DIR, { recursive: true });
   const api = await startServer(settings);
+  await writeDrawnPhotos(api);
   const page = await startPage([
     phoneNetwork(() => api.url),
     devRoutes(api, simulator, inbox.mails),

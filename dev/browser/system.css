@@ -13,6 +13,11 @@ body,
   display: flex;
   flex-direction: column;
 }
+
+/* Korean wraps between words, as it does on a phone. */
+body {
+  word-break: keep-all;
+}
 #app:empty::before {
   content: 'Starting…';
   margin: auto;

@@ -100,11 +100,9 @@ export function playDeal(
     }
   }
 
-  const photos = (
-    deal.stage === 'delivered' ? (['carSide', 'keys'] as const) : []
-  ).map((drawing, index) => ({
-    ...drawnPhoto(drawing, bid.dealerId, at(10) + index),
-    dealId,
-  }));
+  const photos =
+    deal.stage === 'delivered'
+      ? [{ ...drawnPhoto('carSide', bid.dealerId, at(10)), dealId }]
+      : [];
   return { deal, timeline, photos };
 }

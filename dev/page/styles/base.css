@@ -25,6 +25,7 @@ body {
   font: 14px/1.45 Inter-Regular, Pretendard-Regular, sans-serif;
   font-synthesis: none;
   overflow-wrap: anywhere;
+  word-break: keep-all;
 }
 
 #page {
