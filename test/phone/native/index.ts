@@ -1,6 +1,7 @@
 // Doubles of native modules, written from their sources. Each library's JavaScript runs for real.
 import { randomBytes } from 'node:crypto';
 import { disk, ReactNativeFs } from './fileSystem';
+import { network, Networking } from './networking';
 import { centre, NotifeeApiModule } from './notifications';
 import {
   databases,
@@ -10,6 +11,7 @@ import {
 } from './storage';
 
 export const native = {
+  Networking,
   NotifeeApiModule,
   ReactNativeFs,
   RNAsyncStorage,
@@ -53,6 +55,7 @@ export function resetPhone() {
   keychain.clear();
   disk.reset();
   centre.reset();
+  network.reset();
   setLanguages('en-US');
   native.RNPermissions.request.mockResolvedValue('granted');
   native.RNCNetInfo.getCurrentState.mockResolvedValue({ isConnected: null });
