@@ -1,5 +1,6 @@
 import * as z from 'zod';
 import { dealerSchema, dealerStatuses } from './account';
+import { cancellers } from './deal';
 import { limits } from './limits';
 import { requiredText, text } from './text';
 import {
@@ -75,6 +76,9 @@ export const historyEntrySchema = z.object({
   reason: z.string().nullable(),
   from: z.string().nullable(),
   to: z.string().nullable(),
+  brand: z.string().nullable(),
+  model: z.string().nullable(),
+  cancelledBy: z.enum(cancellers).nullable(),
   createdAt: instantSchema,
 });
 export type HistoryEntry = z.infer<typeof historyEntrySchema>;

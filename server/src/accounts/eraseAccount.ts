@@ -1,4 +1,5 @@
-import { and, eq, inArray, ne, notInArray, sql } from 'drizzle-orm';
+import { and, eq, inArray, ne, sql } from 'drizzle-orm';
+import { liveStages } from '@chulgo/domain';
 import { endSessions } from '../auth/sessions';
 import { now } from '../db/clock';
 import {
@@ -14,9 +15,10 @@ import {
   requests,
   templates,
 } from '../db/schema';
+import { isAnyOf } from '../db/select';
 import type { Transaction } from '../db/transaction';
 import { found, Refusal } from '../http/refusal';
-import { detachMedia } from '../media/attachments';
+import { eraseMedia } from '../media/eraseMedia';
 import { hasId } from './accountView';
 import { markIfSuspended } from './suspensionMarks';
 
@@ -83,7 +85,7 @@ export async function eraseAccount(tx: Transaction, id: string): Promise<void> {
       .where(hasId(id))
       .for('no key update'),
   );
-  const isLive = notInArray(deals.stage, ['delivered', 'cancelled']);
+  const isLive = isAnyOf(deals.stage, liveStages);
   if (await tx.$count(deals, and(eq(deals.dealerId, id), isLive))) {
     throw new Refusal('conflict', {
       message: 'Deliver or cancel every live deal first',
@@ -91,7 +93,7 @@ export async function eraseAccount(tx: Transaction, id: string): Promise<void> {
   }
   await withdrawOpenBids(tx, id);
   await markIfSuspended(tx, id);
-  await detachMedia(tx, eq(media.ownerId, id));
+  await eraseMedia(tx, eq(media.ownerId, id));
   await Promise.all([
     endSessions(tx, id),
     ...ownTables.map(table => tx.delete(table).where(eq(table.accountId, id))),

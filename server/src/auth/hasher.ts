@@ -1,15 +1,13 @@
 import { availableParallelism } from 'node:os';
 import { Injectable } from '@nestjs/common';
 import { hash, verify } from '@node-rs/argon2';
-import { dictionary } from '@zxcvbn-ts/language-common';
 import pLimit from 'p-limit';
 import { invalid, Refusal } from '../http/refusal';
+import { isCommonPassword } from './commonPasswords';
 
 // Argon2id is the library's default algorithm.
 const cost = { memoryCost: 19 * 1024, timeCost: 2, parallelism: 1 };
 const maxWaiting = 200;
-
-const commonPasswords = new Set(dictionary['passwords-common']);
 
 /** Hashes a few passwords at a time, so that a burst of sign-ins leaves cores and threads for bids. */
 @Injectable()
@@ -17,7 +15,7 @@ export class Hasher {
   private readonly limit = pLimit(availableParallelism() > 4 ? 2 : 1);
 
   async hashNew(password: string): Promise<string> {
-    if (commonPasswords.has(password.toLowerCase())) {
+    if (isCommonPassword(password)) {
       throw invalid({ password: 'password_common' });
     }
     return this.inTurn(() => hash(password, cost));
