@@ -1,18 +1,8 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { useTranslation } from 'react-i18next';
-import { Placeholder } from '../../components/Placeholder';
-import { Screen } from '../../components/Screen';
-
-function ApplicationList() {
-  const { t } = useTranslation();
-  return (
-    <Screen title={t('common.tabs.applications')}>
-      <Placeholder />
-    </Screen>
-  );
-}
+import { ApplicationDetail } from './ApplicationDetail';
+import { ApplicationList } from './ApplicationList';
 
 export default createNativeStackNavigator({
   screenOptions: { headerShown: false },
-  screens: { ApplicationList },
+  screens: { ApplicationList, ApplicationDetail },
 });

@@ -1,0 +1,105 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet } from 'react-native';
+import { formatPhone, type DealerStatus } from '@chulgo/domain';
+import { useDealersInfiniteQuery } from '../../api/review';
+import { Chip } from '../../components/Chip';
+import { EmptyState } from '../../components/EmptyState';
+import { PagedList } from '../../components/PagedList';
+import { Screen } from '../../components/Screen';
+import { SearchField } from '../../components/SearchField';
+import { layout } from '../../styles';
+import { spacing } from '../../theme';
+import { DealerCard } from './DealerCard';
+import { SignOutButton } from './SignOutButton';
+import { StatusBadge } from './StatusBadge';
+
+const mostSoughtFirst: DealerStatus[] = [
+  'approved',
+  'suspended',
+  'pending',
+  'rejected',
+  'draft',
+];
+
+export function DealerList() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const [q, setQ] = useState('');
+  const [status, setStatus] = useState<DealerStatus>();
+  const query = useDealersInfiniteQuery({ q, status: status && [status] });
+
+  function clear() {
+    setQ('');
+    setStatus(undefined);
+  }
+
+  return (
+    <Screen
+      title={t('common.tabs.dealers')}
+      subtitle={t('review.dealers.subtitle')}
+      actions={<SignOutButton />}
+      scroll={false}
+      toolbar={
+        <>
+          <SearchField
+            label={t('review.dealers.search')}
+            value={q}
+            onSearch={setQ}
+          />
+          <ScrollView
+            horizontal
+            showsHorizontalScrollIndicator={false}
+            keyboardShouldPersistTaps="handled"
+            style={styles.edgeToEdge}
+            contentContainerStyle={[layout.row, layout.gutter]}
+          >
+            {mostSoughtFirst.map(each => (
+              <Chip
+                key={each}
+                label={t(`labels.dealerStatus.${each}`)}
+                selected={each === status}
+                onPress={() => setStatus(each === status ? undefined : each)}
+              />
+            ))}
+          </ScrollView>
+        </>
+      }
+    >
+      <PagedList
+        query={query}
+        renderItem={({ item }) => (
+          <DealerCard
+            dealer={item}
+            badge={<StatusBadge status={item.status} />}
+            note={formatPhone(item.phone)}
+            onPress={() =>
+              navigation.navigate('DealerDetail', { dealerId: item.id })
+            }
+          />
+        )}
+        empty={
+          q || status ? (
+            <EmptyState
+              icon="search-outline"
+              title={t('review.dealers.noMatchTitle')}
+              message={t('review.dealers.noMatchDetail')}
+              action={{ title: t('review.dealers.clear'), onPress: clear }}
+            />
+          ) : (
+            <EmptyState
+              icon="people-outline"
+              title={t('review.dealers.emptyTitle')}
+              message={t('review.dealers.emptyDetail')}
+            />
+          )
+        }
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  edgeToEdge: { flexGrow: 0, marginHorizontal: -spacing.lg },
+});
