@@ -8,6 +8,7 @@ import type {
 } from '@chulgo/domain';
 import { api } from './base';
 import { byCursor, pageCall, type ListFilter } from './pages';
+import { requestsApi } from './requests';
 
 const changedByBid = (requestId: string) =>
   [{ type: 'Request', id: requestId }, 'Bids', 'Metrics'] as const;
@@ -34,6 +35,18 @@ export const bidsApi = api.injectEndpoints({
         url: `/requests/${requestId}/bid`,
         data: bid,
       }),
+      // Request detail shows the bid at once, even if fetching it again is slow.
+      async onQueryStarted({ requestId }, { dispatch, queryFulfilled }) {
+        const sent = await queryFulfilled.catch(() => null);
+        if (sent) {
+          dispatch(
+            requestsApi.util.updateQueryData('request', requestId, request => {
+              request.myBid = sent.data;
+              request.myBidStatus = sent.data.status;
+            }),
+          );
+        }
+      },
       invalidatesTags: (_bid, _error, { requestId }) => changedByBid(requestId),
     }),
     withdrawBid: build.mutation<void, string>({

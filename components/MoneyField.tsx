@@ -1,6 +1,6 @@
 import { useController, type FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { amountIfManMeant, readBackWon, readWon } from '@chulgo/domain';
 import { useFormat } from '../i18n/useFormat';
 import { layout } from '../styles';
@@ -49,16 +49,17 @@ export function MoneyField<Values extends FieldValues, Output>({
         {...props}
         hint={meant === null ? readBack() : undefined}
         accessory={
-          meant === null || props.editable === false ? (
-            props.accessory
-          ) : (
-            <Button
-              kind="quiet"
-              title={t('bids.money.use', { amount: readBackWon(meant) })}
-              onPress={() => replaceWith(meant)}
-              style={layout.shrink}
-            />
-          )
+          <>
+            {meant !== null && props.editable !== false && (
+              <Button
+                kind="quiet"
+                title={t('bids.money.use', { amount: readBackWon(meant) })}
+                onPress={() => replaceWith(meant)}
+                style={styles.answer}
+              />
+            )}
+            {props.accessory}
+          </>
         }
       />
       {isAmount && meant !== null && (
@@ -72,3 +73,5 @@ export function MoneyField<Values extends FieldValues, Output>({
     </View>
   );
 }
+
+const styles = StyleSheet.create({ answer: { maxWidth: '45%' } });

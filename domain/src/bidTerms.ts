@@ -8,11 +8,11 @@ import type { FieldCode } from './fieldCodes';
 
 /** The rules that need the request. Empty when the bid fits it. */
 export function bidErrorsFor(
-  input: BidInput,
+  input: Partial<BidInput>,
   request: Pricing,
 ): Record<string, FieldCode> {
   const errors: Record<string, FieldCode> = {};
-  if (input.discount > request.priceMax) {
+  if ((input.discount ?? 0) > request.priceMax) {
     errors.discount = 'discount_range';
   }
   if (
@@ -24,15 +24,13 @@ export function bidErrorsFor(
   return errors;
 }
 
-/** Fills in the residual's other unit. */
-export function bidTermsOf(
-  input: BidInput,
+/** The residual in both units: the one that was given exactly, and the other rounded. */
+export function residualOf(
+  { residualValue, residualPct }: Partial<BidInput>,
   { productType, priceMax }: Pricing,
-): BidTerms {
-  const { residualValue, residualPct, ...rest } = input;
+): Pick<BidTerms, 'residualUnit' | 'residualValue' | 'residualPct'> {
   if (productType !== 'instalment' && typeof residualValue === 'number') {
     return {
-      ...rest,
       residualUnit: 'won',
       residualValue,
       residualPct: Math.round((residualValue * 10_000) / priceMax) / 100,
@@ -40,9 +38,13 @@ export function bidTermsOf(
   }
   const pct = productType === 'instalment' ? 0 : residualPct ?? 0;
   return {
-    ...rest,
     residualUnit: 'pct',
     residualPct: pct,
-    residualValue: Math.round((priceMax * pct) / 100),
+    // Fifteen digits drop the binary noise that would round half a won down.
+    residualValue: Math.round(Number(((priceMax * pct) / 100).toPrecision(15))),
   };
+}
+
+export function bidTermsOf(input: BidInput, request: Pricing): BidTerms {
+  return { ...input, ...residualOf(input, request) };
 }

@@ -1,7 +1,6 @@
 import { paymentRange, type Pricing } from './bid';
 import { paymentAtRate, prepaymentOf, type Quoted } from './quote';
-import type { ProductType } from './request';
-import type { QuoteBasis } from './template';
+import type { PaymentBasis, QuoteBasis } from './template';
 
 // These need only be right to a factor of three, which is halfway to a slipped digit.
 const ratePct = { low: 1, usual: 6.5, high: 20 };
@@ -63,7 +62,6 @@ export function quoteBasisOf(
   };
 }
 
-export type PaymentBasis = QuoteBasis & { productType: ProductType };
 export type BasisFact = Exclude<keyof PaymentBasis, 'downPaymentKind'>;
 
 const basisFacts: BasisFact[] = [

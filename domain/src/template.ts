@@ -16,6 +16,11 @@ const quoteBasisSchema = z.strictObject({
 });
 export type QuoteBasis = z.infer<typeof quoteBasisSchema>;
 
+export const paymentBasisSchema = quoteBasisSchema.extend({
+  productType: z.enum(productTypes),
+});
+export type PaymentBasis = z.infer<typeof paymentBasisSchema>;
+
 const templateFields = z.strictObject({
   name: requiredText(limits.name),
   productType: z.enum(productTypes).nullable(),

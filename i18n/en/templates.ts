@@ -1,1 +1,24 @@
-export default {};
+export default {
+  title: 'Templates',
+  subtitle: 'Your usual conditions, one tap from a bid',
+  manage: 'Manage templates',
+  new: 'New template',
+  edit: 'Edit template',
+  rename: 'Rename',
+  actionOn: '{{action}} {{name}}',
+  formHint: 'Only the name is required.',
+  name: 'Template name',
+  any: 'Any',
+  anyProduct: 'Any product',
+  residual: 'Residual {{amount}}',
+  discount: '{{amount}} off',
+  save: 'Save template',
+  saved: 'Template saved',
+  tooMany: 'You can keep {{limit}} templates. Delete one to make room.',
+  deleteQuestion: 'Delete “{{name}}”?',
+  deleteDetail: 'Bids that you made with it stay as they are.',
+  deleted: 'Template deleted',
+  empty: 'No templates yet',
+  emptyDetail:
+    'Fill in a bid form and tap “Save as template” at its end. Next time, one tap fills it in.',
+};

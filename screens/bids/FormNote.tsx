@@ -1,0 +1,27 @@
+import { makeStyles } from '@rneui/themed';
+import { View } from 'react-native';
+import { Button, type Action } from '../../components/Button';
+import { Text } from '../../components/Text';
+import { layout } from '../../styles';
+import { radius, spacing } from '../../theme';
+
+/** Says where the form's values came from, beside the way to take them back. */
+export function FormNote({ note, ...action }: Action & { note: string }) {
+  const styles = useStyles();
+  return (
+    <View role="status" style={[layout.row, styles.note]}>
+      <Text variant="caption" style={layout.fill}>
+        {note}
+      </Text>
+      <Button kind="quiet" {...action} />
+    </View>
+  );
+}
+
+const useStyles = makeStyles(({ colors }) => ({
+  note: {
+    paddingLeft: spacing.md,
+    borderRadius: radius.card,
+    backgroundColor: colors.primaryTint,
+  },
+}));

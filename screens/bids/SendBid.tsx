@@ -1,0 +1,94 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
+import { bidInputSchema, bidTermsOf, type RequestDetail } from '@chulgo/domain';
+import { useSendBidMutation } from '../../api/bids';
+import { Banner } from '../../components/Banner';
+import { Button } from '../../components/Button';
+import { SubmitButton } from '../../components/SubmitButton';
+import { useSubmit } from '../../components/useSubmit';
+import { selectOffline } from '../../store/connection';
+import { useAppSelector } from '../../store/hooks';
+import { useBidFields } from './bidValues';
+import { doubtsAbout, type Doubt } from './doubts';
+import { DoubtsDialog } from './DoubtsDialog';
+import type { Closure } from './useClosure';
+
+interface Props {
+  request: RequestDetail;
+  closure: Closure | null;
+  title: string;
+  onSent(): void;
+}
+
+const keyOf = (doubt: Doubt) => JSON.stringify(doubt);
+const sentFields = bidInputSchema.strip();
+
+/** The form's main action. It asks about each doubtful figure once, however often the bid is sent. */
+export function SendBid({ request, closure, title, onSent }: Props) {
+  const { t } = useTranslation();
+  const form = useBidFields();
+  const offline = useAppSelector(selectOffline);
+  const [sendBid] = useSendBidMutation();
+  const [doubts, setDoubts] = useState<Doubt[]>([]);
+  const [settled] = useState(
+    () =>
+      new Set(
+        request.myBid?.status === 'submitted'
+          ? doubtsAbout(request.myBid, request).map(keyOf)
+          : [],
+      ),
+  );
+
+  const submit = useSubmit(
+    form,
+    async checked => {
+      Keyboard.dismiss();
+      const bid = sentFields.parse(checked);
+      const unsettled = doubtsAbout(
+        bidTermsOf(bid, request),
+        request,
+        checked.reused,
+      ).filter(doubt => !settled.has(keyOf(doubt)));
+      setDoubts(unsettled);
+      if (unsettled.length === 0) {
+        await sendBid({ requestId: request.id, bid }).unwrap();
+        onSent();
+      }
+    },
+    { offline: t('bids.form.noAnswer') },
+  );
+
+  function sendAnyway() {
+    doubts.forEach(doubt => settled.add(keyOf(doubt)));
+    void submit();
+  }
+
+  return closure ? (
+    <>
+      <Banner
+        tone="warning"
+        icon="lock-closed-outline"
+        title={t(`errors.failure.${closure}`)}
+      />
+      <Button disabled title={title} onPress={submit} />
+    </>
+  ) : (
+    <>
+      <SubmitButton
+        control={form.control}
+        title={title}
+        disabled={offline}
+        onPress={submit}
+      />
+      {doubts.length > 0 && (
+        <DoubtsDialog
+          doubts={doubts}
+          request={request}
+          onSend={sendAnyway}
+          onClose={() => setDoubts([])}
+        />
+      )}
+    </>
+  );
+}

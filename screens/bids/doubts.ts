@@ -1,0 +1,55 @@
+import {
+  amountIfManMeant,
+  changedSinceQuoted,
+  likelyPayment,
+  type BasisFact,
+  type BidTerms,
+  type PaymentBasis,
+  type QuoteRequest,
+} from '@chulgo/domain';
+import type { BidValues } from './bidValues';
+
+export interface DoubtedAmount {
+  field: 'monthlyPayment' | 'residualValue' | 'discount';
+  typed: number;
+  likely: number;
+}
+
+export interface DoubtedReuse {
+  field: 'reused';
+  typed: number;
+  quotedFor: Partial<PaymentBasis>;
+  termMonths: number;
+  changed: BasisFact[];
+}
+
+export type Doubt = DoubtedAmount | DoubtedReuse;
+
+/** What is worth a question before these terms bind the dealer. */
+export function doubtsAbout(
+  terms: BidTerms,
+  request: QuoteRequest,
+  reused: BidValues['reused'] = null,
+): Doubt[] {
+  const amount = (field: DoubtedAmount['field'], likely: number | null) =>
+    likely === null ? [] : [{ field, typed: terms[field], likely }];
+  const doubts: Doubt[] = [
+    ...amount('monthlyPayment', likelyPayment(terms, request)),
+    ...amount(
+      'residualValue',
+      terms.residualUnit === 'won'
+        ? amountIfManMeant(terms.residualValue)
+        : null,
+    ),
+    ...amount('discount', amountIfManMeant(terms.discount)),
+  ];
+  if (reused?.monthlyPayment === terms.monthlyPayment) {
+    const { monthlyPayment: typed, quotedFor } = reused;
+    const { termMonths } = terms;
+    const changed = changedSinceQuoted(quotedFor, request, termMonths);
+    if (changed.length > 0) {
+      doubts.push({ field: 'reused', typed, quotedFor, termMonths, changed });
+    }
+  }
+  return doubts;
+}

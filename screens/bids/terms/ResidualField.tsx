@@ -1,0 +1,92 @@
+import { useFormContext, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { residualOf, type Pricing } from '@chulgo/domain';
+import { MoneyField } from '../../../components/MoneyField';
+import { Text } from '../../../components/Text';
+import { TextField } from '../../../components/TextField';
+import { useFormat } from '../../../i18n/useFormat';
+import { layout } from '../../../styles';
+import { FieldChoices } from './FieldChoices';
+import { termsSchema, type TermsValues } from './values';
+
+const units = [
+  { value: 'pct', label: '%' },
+  { value: 'won', label: '₩' },
+] as const;
+const fieldOf = { pct: 'residualPct', won: 'residualValue' } as const;
+const residualSchema = termsSchema.pick({
+  residualPct: true,
+  residualValue: true,
+});
+
+interface Props {
+  request?: Pricing;
+  editable: boolean;
+}
+
+export function ResidualField({ request, editable }: Props) {
+  const { t } = useTranslation();
+  const { control, getValues, setValue } = useFormContext<TermsValues>();
+  const unit = useWatch({ control, name: 'residualUnit' });
+
+  // The text stays, for a dealer who typed the amount before choosing its unit.
+  function changeUnit(next: typeof unit) {
+    const changed = {
+      shouldValidate: true,
+      shouldDirty: true,
+      shouldTouch: true,
+    };
+    const typed = getValues(fieldOf[unit]);
+    setValue(fieldOf[unit], '', changed);
+    setValue(fieldOf[next], typed, changed);
+    setValue('residualUnit', next);
+  }
+
+  const field = {
+    control,
+    name: fieldOf[unit],
+    label: t('bids.field.residualValue'),
+    editable,
+    accessory: (
+      <FieldChoices
+        label={t('bids.form.residualUnit')}
+        options={units}
+        value={unit}
+        disabled={!editable}
+        onChange={changeUnit}
+      />
+    ),
+  };
+  return (
+    <View style={layout.tight}>
+      {unit === 'won' ? (
+        <MoneyField {...field} />
+      ) : (
+        <TextField {...field} inputMode="decimal" />
+      )}
+      {request && <InBothUnits request={request} />}
+    </View>
+  );
+}
+
+function InBothUnits({ request }: { request: Pricing }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { control } = useFormContext<TermsValues>();
+  const [residualPct, residualValue] = useWatch({
+    control,
+    name: ['residualPct', 'residualValue'],
+  });
+  const typed = residualSchema.safeParse({ residualPct, residualValue }).data;
+  const residual = residualOf(typed ?? {}, request);
+  return residual.residualValue > 0 ? (
+    <Text variant="caption" color="muted">
+      {t('bids.form.residualShare', {
+        percent: format.percent(residual.residualPct),
+        price: format.won(request.priceMax),
+        amount: format.won(residual.residualValue),
+      })}
+    </Text>
+  ) : null;
+}
