@@ -3,6 +3,7 @@ import {
   BottomSheetModal,
   BottomSheetScrollView,
   type BottomSheetBackdropProps,
+  type BottomSheetBackgroundProps,
 } from '@gorhom/bottom-sheet';
 import { useFocusEffect } from '@react-navigation/native';
 import { makeStyles } from '@rneui/themed';
@@ -34,6 +35,10 @@ function Backdrop(props: BottomSheetBackdropProps) {
       accessibilityLabel={null}
     />
   );
+}
+
+function Background({ style }: BottomSheetBackgroundProps) {
+  return <View style={style} />;
 }
 
 function Handle() {
@@ -92,14 +97,15 @@ export function FilterSheet({ onClosed }: { onClosed(): void }) {
       accessibilityLabel={null}
       backdropComponent={Backdrop}
       handleComponent={Handle}
-      backgroundComponent={null}
+      backgroundComponent={Background}
+      backgroundStyle={styles.background}
       onDismiss={onClosed}
     >
       <View
         role="dialog"
         aria-modal
         aria-label={t('requests.filters')}
-        style={[styles.sheet, { paddingBottom: insets.bottom }]}
+        style={[layout.fill, { paddingBottom: insets.bottom }]}
       >
         <View style={[layout.spread, styles.header]}>
           <Text variant="title" color="primary" role="heading" aria-level={2}>
@@ -136,8 +142,8 @@ export function FilterSheet({ onClosed }: { onClosed(): void }) {
 }
 
 const useStyles = makeStyles(({ colors }) => ({
-  handle: {
-    height: spacing.lg,
+  handle: { height: spacing.lg },
+  background: {
     borderTopLeftRadius: spacing.lg,
     borderTopRightRadius: spacing.lg,
     backgroundColor: colors.surface,
@@ -148,7 +154,6 @@ const useStyles = makeStyles(({ colors }) => ({
     borderRadius: radius.pill,
     backgroundColor: colors.outline,
   },
-  sheet: { flex: 1, backgroundColor: colors.surface },
   header: { paddingLeft: spacing.lg, paddingRight: spacing.xs },
   footer: {
     paddingVertical: spacing.md,
