@@ -104,6 +104,7 @@ export const {
   useDealsInfiniteQuery,
   useDealCountsQuery,
   useDealQuery,
+  useLazyDealQuery,
   useUpdateDealMutation,
   useRemovePhotoMutation,
   useAddNoteMutation,

@@ -1,4 +1,6 @@
+import { useLiveDeals } from './useLiveDeals';
+
 /** The count on the Customers tab. */
 export function useTodayCount(): number {
-  return 0;
+  return useLiveDeals().agenda.length;
 }

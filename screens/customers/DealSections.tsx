@@ -1,0 +1,49 @@
+import type { ReactElement } from 'react';
+import { SectionList, StyleSheet, View } from 'react-native';
+import { QueryState, type Query } from '../../components/QueryState';
+import { usePullToRefresh } from '../../components/usePullToRefresh';
+import { layout } from '../../styles';
+import { spacing } from '../../theme';
+import { DealCard, type DealCardProps } from './DealCard';
+import { RefusedTicks } from './RefusedTicks';
+import { SectionHeading } from './SectionHeading';
+
+interface Props {
+  query: Query & { data?: unknown };
+  sections: { key: string; title: string; data: DealCardProps[] }[];
+  empty: ReactElement;
+  footer?: ReactElement;
+}
+
+export function DealSections({ query, sections, empty, footer }: Props) {
+  const refreshControl = usePullToRefresh(query.refetch);
+  return (
+    <SectionList
+      sections={sections.filter(section => section.data.length > 0)}
+      keyExtractor={({ deal }) => deal.id}
+      renderItem={({ item }) => <DealCard {...item} />}
+      renderSectionHeader={({ section }) => (
+        <SectionHeading title={section.title} count={section.data.length} />
+      )}
+      renderSectionFooter={() => <View style={styles.afterSection} />}
+      ItemSeparatorComponent={Gap}
+      ListHeaderComponent={<RefusedTicks style={styles.afterSection} />}
+      ListEmptyComponent={query.data ? empty : <QueryState query={query} />}
+      ListFooterComponent={footer}
+      stickySectionHeadersEnabled={false}
+      keyboardShouldPersistTaps="handled"
+      refreshControl={refreshControl}
+      contentContainerStyle={[layout.page, styles.list]}
+    />
+  );
+}
+
+function Gap() {
+  return <View style={styles.gap} />;
+}
+
+const styles = StyleSheet.create({
+  list: { gap: 0 },
+  gap: { height: spacing.sm },
+  afterSection: { paddingBottom: spacing.lg },
+});
