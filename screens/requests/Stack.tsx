@@ -1,33 +1,10 @@
-import type { StaticScreenProps } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import type { BidStatus, Period } from '@chulgo/domain';
+import { BidForm } from '../bids/BidForm';
+import { MyBids } from '../bids/MyBids';
+import { TemplateForm } from '../templates/TemplateForm';
+import { Templates } from '../templates/Templates';
+import { RequestDetail } from './RequestDetail';
 import { RequestList } from './RequestList';
-
-function RequestDetail(_props: StaticScreenProps<{ requestId: string }>) {
-  return <RequestList />;
-}
-
-function BidForm(_props: StaticScreenProps<{ requestId: string }>) {
-  return <RequestList />;
-}
-
-function MyBids(
-  _props: StaticScreenProps<
-    { status?: BidStatus; period?: Period } | undefined
-  >,
-) {
-  return <RequestList />;
-}
-
-function Templates() {
-  return <RequestList />;
-}
-
-function TemplateForm(
-  _props: StaticScreenProps<{ templateId?: string } | undefined>,
-) {
-  return <RequestList />;
-}
 
 export default createNativeStackNavigator({
   screenOptions: { headerShown: false },
