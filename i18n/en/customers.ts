@@ -119,6 +119,7 @@ export default {
     edit: 'Edit consultation notes',
     none: 'None written',
     label: 'New note',
+    example: 'What was said, and what comes next',
     add: 'Add note',
     full: `A deal can hold up to ${limits.dealTimeline} notes.`,
     unsent: 'This note wasn’t saved before the deal ended',

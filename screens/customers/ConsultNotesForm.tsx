@@ -64,7 +64,9 @@ export function ConsultNotesForm({ deal, onSaved, ref }: Props) {
         limit={limits.notes}
         multiline
         onChangeText={text =>
-          text === deal.consultNotes ? draft.drop() : draft.save({ text })
+          text.trim() === deal.consultNotes
+            ? draft.drop()
+            : draft.save({ text })
         }
       />
       <FormFailure control={form.control} />

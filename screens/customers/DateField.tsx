@@ -15,6 +15,7 @@ import { useDevice } from '../../device';
 import { useFormat } from '../../i18n/useFormat';
 import { layout } from '../../styles';
 import { radius, spacing } from '../../theme';
+import { isThisYear } from './isThisYear';
 
 interface Props {
   deal: Deal;
@@ -53,9 +54,7 @@ export function DateField({ deal, field, hint, accessory }: Props) {
 
   const label = t(`customers.dates.${field}`);
   const date = isLoading ? originalArgs?.[field] : deal[field];
-  const inWords = date?.startsWith(today.slice(0, 4))
-    ? format.weekday
-    : format.date;
+  const inWords = date && isThisYear(date) ? format.weekday : format.date;
   const shown = date ? inWords(date) : t('customers.dates.choose');
   const code = failureOf(error).fields?.[field];
 

@@ -33,11 +33,12 @@ export const DealCard = memo(({ deal, due }: DealCardProps) => {
   const payment = t('customers.perMonth', {
     amount: format.won(deal.monthlyPayment),
   });
+  const terms = `${t(`labels.product.${deal.productType}`)} · ${payment}`;
 
   return (
     <Card style={styles.card}>
       <Touchable
-        aria-label={[initial, vehicle, action.words].join(', ')}
+        aria-label={[initial, vehicle, terms, action.words].join(', ')}
         onPress={() => navigation.navigate('DealDetail', { dealId: deal.id })}
         style={[layout.fill, layout.control, styles.summary]}
       >
@@ -49,7 +50,7 @@ export const DealCard = memo(({ deal, due }: DealCardProps) => {
         <View style={[layout.fill, styles.lines]}>
           <Text variant="strong">{vehicle}</Text>
           <Text variant="caption" color="muted">
-            {`${t(`labels.product.${deal.productType}`)} · ${payment}`}
+            {terms}
           </Text>
           <Text variant="label" color={action.color}>
             {action.words}
@@ -66,7 +67,7 @@ export const DealCard = memo(({ deal, due }: DealCardProps) => {
 
 /** A list holds no phone numbers, so the deal is fetched at the tap. */
 function CallButton({ dealId, label }: { dealId: string; label: string }) {
-  const [fetchDeal, { isLoading }] = useLazyDealQuery();
+  const [fetchDeal, { isFetching }] = useLazyDealQuery();
   const contact = useContact();
 
   async function call() {
@@ -78,7 +79,7 @@ function CallButton({ dealId, label }: { dealId: string; label: string }) {
     <IconButton
       icon="call-outline"
       label={label}
-      disabled={isLoading}
+      disabled={isFetching}
       onPress={call}
     />
   );

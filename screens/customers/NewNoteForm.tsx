@@ -5,8 +5,8 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { limits, noteInputSchema } from '@chulgo/domain';
 import { useAddNoteMutation } from '../../api/deals';
+import { Button } from '../../components/Button';
 import { FormFailure } from '../../components/FormFailure';
-import { IconButton } from '../../components/IconButton';
 import { TextField } from '../../components/TextField';
 import { useSubmit } from '../../components/useSubmit';
 import { useDevice } from '../../device';
@@ -52,18 +52,20 @@ export function NewNoteForm({ dealId }: { dealId: string }) {
         name="text"
         label={t('customers.notes.label')}
         limit={typed === '' ? undefined : limits.notes}
+        placeholder={t('customers.notes.example')}
         multiline
         onChangeText={keep}
-        accessory={
-          <IconButton
-            icon="arrow-up-circle"
-            label={t('customers.notes.add')}
-            disabled={isLoading || typed === ''}
-            onPress={submit}
-          />
-        }
       />
       <FormFailure control={form.control} />
+      {typed !== '' && (
+        <Button
+          kind="secondary"
+          compact
+          title={t('customers.notes.add')}
+          loading={isLoading}
+          onPress={submit}
+        />
+      )}
     </View>
   );
 }

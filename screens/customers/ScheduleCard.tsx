@@ -25,12 +25,6 @@ export function ScheduleCard({ deal }: { deal: Deal }) {
 
   return (
     <Card title={t('customers.dates.title')} style={layout.stack}>
-      {deal.contractDate && deal.stage !== 'contract' && (
-        <DateField deal={deal} field="contractDate" />
-      )}
-      {deal.deliveryDate && deal.stage !== 'deliveryDate' && (
-        <DateField deal={deal} field="deliveryDate" />
-      )}
       <View style={layout.tight}>
         <DateField
           key={deal.followUpDate}
@@ -58,6 +52,12 @@ export function ScheduleCard({ deal }: { deal: Deal }) {
           ))}
         </View>
       </View>
+      {deal.contractDate && deal.stage !== 'contract' && (
+        <DateField deal={deal} field="contractDate" />
+      )}
+      {deal.deliveryDate && deal.stage !== 'deliveryDate' && (
+        <DateField deal={deal} field="deliveryDate" />
+      )}
     </Card>
   );
 }

@@ -13,9 +13,10 @@ interface Props {
   deal: Deal;
   stage: LiveStage;
   notesRef: Ref<NotesHandle>;
+  children: ReactNode;
 }
 
-export function StageCard({ deal, stage, notesRef }: Props) {
+export function StageCard({ deal, stage, notesRef, children }: Props) {
   const { t } = useTranslation();
   const forms: Record<LiveStage, ReactNode> = {
     consultation: (
@@ -44,6 +45,7 @@ export function StageCard({ deal, stage, notesRef }: Props) {
     >
       <Stepper stage={stage} />
       {forms[stage]}
+      {children}
     </Card>
   );
 }

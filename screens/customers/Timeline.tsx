@@ -13,11 +13,12 @@ import { TimelineRow } from './TimelineRow';
 import { UnsentNote } from './UnsentNote';
 import { noteKinds, useNoteDraft } from './useNoteDraft';
 
-const entriesAtOnce = 15;
+const entriesAtFirst = 6;
+const entriesPerTap = 30;
 
 export function Timeline({ deal }: { deal: Deal }) {
   const { t } = useTranslation();
-  const [shown, setShown] = useState(entriesAtOnce);
+  const [shown, setShown] = useState(entriesAtFirst);
   return (
     <Card title={t('customers.timeline.title')} style={layout.stack}>
       {isLive(deal.stage) ? (
@@ -34,7 +35,7 @@ export function Timeline({ deal }: { deal: Deal }) {
         <Button
           kind="quiet"
           title={t('customers.timeline.earlier')}
-          onPress={() => setShown(shown + entriesAtOnce)}
+          onPress={() => setShown(shown + entriesPerTap)}
         />
       )}
       <ConsultNotes key={deal.stage} deal={deal} />

@@ -6,6 +6,7 @@ import { Text } from '../../components/Text';
 import { useFormat } from '../../i18n/useFormat';
 import { layout } from '../../styles';
 import { radius, spacing } from '../../theme';
+import { isThisYear } from './isThisYear';
 
 interface Props {
   icon: IconName;
@@ -29,7 +30,7 @@ export function TimelineRow({ icon, title, at, text, action }: Props) {
         {text ? <Text selectable>{text}</Text> : null}
         {at ? (
           <Text variant="caption" color="muted">
-            {format.dateTime(at)}
+            {isThisYear(at) ? format.dateTime(at) : format.date(at)}
           </Text>
         ) : null}
       </View>

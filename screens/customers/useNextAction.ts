@@ -13,8 +13,14 @@ import { useAppSelector } from '../../store/hooks';
 import { checklistWith, selectQueuedTicks } from '../../store/ticks';
 import type { ColorName } from '../../theme';
 
-function taskAt(stage: LiveStage, deal: DealSummary, t: TFunction): string {
+function taskAt(
+  stage: LiveStage,
+  deal: DealSummary,
+  today: string,
+  t: TFunction,
+): string {
   const count = deal.checklist.filter(item => !item.done).length;
+  const hasDeliveryAhead = deal.deliveryDate && deal.deliveryDate >= today;
   switch (stage) {
     case 'consultation':
       return t(`customers.next.${deal.touchedAt ? 'consult' : 'firstContact'}`);
@@ -24,7 +30,7 @@ function taskAt(stage: LiveStage, deal: DealSummary, t: TFunction): string {
       );
     case 'deliveryDate':
       return t(
-        `customers.next.${deal.deliveryDate ? 'moveOn' : 'deliveryDate'}`,
+        `customers.next.${hasDeliveryAhead ? 'moveOn' : 'deliveryDate'}`,
       );
     case 'checklist':
       return count > 0
@@ -66,7 +72,7 @@ export function useNextAction(
   }
   if (isLive(stage)) {
     return {
-      words: taskAt(stage, { ...deal, checklist }, t),
+      words: taskAt(stage, { ...deal, checklist }, today, t),
       color: 'primary',
     };
   }

@@ -1,8 +1,18 @@
-import { addDays, kstDate, stages } from '@chulgo/domain';
+import { beforeEach, vi } from 'vitest';
+import { addDays, kstDate, minuteMs, stages } from '@chulgo/domain';
 import { ok } from './client';
 
 /** A KST date, counted from today. */
 export const inDays = days => addDays(kstDate(Date.now()), days);
+
+/** For tests that count days: one that could straddle KST midnight waits for the new day. */
+export function keepClearOfMidnight() {
+  const timeout = 3 * minuteMs;
+  const isClear = () => kstDate(Date.now() + 2 * minuteMs) === inDays(0);
+  beforeEach(async () => {
+    await vi.waitUntil(isClear, { timeout, interval: 500 });
+  }, timeout);
+}
 
 /** The id of an upload that has a row and no file: enough for tests that never open it. */
 export async function uploadRow(server, owner, kind = 'delivery') {
