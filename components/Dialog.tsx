@@ -1,10 +1,11 @@
 import { makeStyles, Overlay } from '@rneui/themed';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 import { layout } from '../styles';
 import { radius, spacing } from '../theme';
 import { Button } from './Button';
+import { FormScroll } from './FormScroll';
 import { Text } from './Text';
 
 export interface Question {
@@ -50,16 +51,13 @@ export function Dialog({
       backdropStyle={styles.backdrop}
       overlayStyle={styles.dialog}
     >
-      <ScrollView
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={styles.content}
-      >
+      <FormScroll contentContainerStyle={styles.content}>
         <Text variant="title" role="heading" aria-level={2}>
           {title}
         </Text>
         {message ? <Text color="muted">{message}</Text> : null}
         {children}
-      </ScrollView>
+      </FormScroll>
       <View style={[layout.buttons, styles.buttons]}>
         <Button
           compact

@@ -1,9 +1,8 @@
-import { makeStyles } from '@rneui/themed';
-import { View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { layout } from '../styles';
-import { radius, spacing, touchTarget, type ColorName } from '../theme';
+import { touchTarget, type ColorName } from '../theme';
+import { CountBadge } from './CountBadge';
 import { Icon, type IconName } from './Icon';
-import { Text } from './Text';
 import { Touchable } from './Touchable';
 
 interface Props {
@@ -16,19 +15,14 @@ interface Props {
   disabled?: boolean;
 }
 
-export function shortCount(count: number): string {
-  return count > 99 ? '99+' : String(count);
-}
-
 export function IconButton({
   icon,
   label,
   onPress,
   color,
-  count = 0,
+  count,
   disabled,
 }: Props) {
-  const styles = useStyles();
   return (
     <Touchable
       aria-label={label}
@@ -37,27 +31,12 @@ export function IconButton({
       style={[styles.button, layout.centered, disabled && layout.disabled]}
     >
       <Icon name={icon} size={24} color={color} />
-      {count > 0 && (
-        <View style={styles.count}>
-          <Text variant="tag" color="onPrimary" allowFontScaling={false}>
-            {shortCount(count)}
-          </Text>
-        </View>
-      )}
+      <CountBadge count={count} style={styles.count} />
     </Touchable>
   );
 }
 
-const useStyles = makeStyles(({ colors }) => ({
+const styles = StyleSheet.create({
   button: { width: touchTarget, height: touchTarget },
-  count: {
-    position: 'absolute',
-    top: 2,
-    right: 0,
-    minWidth: 16,
-    alignItems: 'center',
-    paddingHorizontal: spacing.xs,
-    borderRadius: radius.pill,
-    backgroundColor: colors.primary,
-  },
-}));
+  count: { top: 2, right: 0 },
+});

@@ -1,7 +1,15 @@
 import { makeStyles, useTheme } from '@rneui/themed';
-import { useState, type ComponentType, type ReactNode, type Ref } from 'react';
+import {
+  useContext,
+  useRef,
+  useState,
+  type ComponentType,
+  type ReactNode,
+  type Ref,
+} from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
 import { fonts, radius, spacing, touchTarget } from '../theme';
+import { FocusReport } from './FormScroll';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 
@@ -32,8 +40,17 @@ export function Input({
   const { theme } = useTheme();
   const styles = useInputStyles();
   const [focused, setFocused] = useState(false);
+  const box = useRef<View>(null);
+  const reportFocus = useContext(FocusReport);
+
+  function changeFocus(hasFocus: boolean) {
+    setFocused(hasFocus);
+    reportFocus(box.current, hasFocus);
+  }
+
   return (
     <View
+      ref={box}
       style={[styles.box, focused && styles.focused, invalid && styles.invalid]}
     >
       {icon && (
@@ -48,11 +65,11 @@ export function Input({
         keyboardAppearance={theme.mode}
         {...props}
         onFocus={event => {
-          setFocused(true);
+          changeFocus(true);
           onFocus?.(event);
         }}
         onBlur={event => {
-          setFocused(false);
+          changeFocus(false);
           onBlur?.(event);
         }}
         style={[

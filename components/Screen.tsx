@@ -1,22 +1,26 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { makeStyles } from '@rneui/themed';
-import { useContext, type ReactNode, type Ref } from 'react';
-import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { useContext, useState, type ReactNode, type RefObject } from 'react';
+import { KeyboardAvoidingView, View, type ScrollView } from 'react-native';
 import { SafeAreaView, type Edge } from 'react-native-safe-area-context';
 import { layout } from '../styles';
 import { spacing } from '../theme';
+import { FormScroll } from './FormScroll';
 import { OfflineBanner } from './OfflineBanner';
 import { ScreenHeader, type HeaderProps } from './ScreenHeader';
+import { Text } from './Text';
 import { usePullToRefresh } from './usePullToRefresh';
 
 interface Props extends HeaderProps {
+  /** The quiet line under the heading. */
+  subtitle?: string;
   /** Stays under the heading while the content scrolls: a search field, a period switch. */
   toolbar?: ReactNode;
   /** The main action. It stays at the bottom, above the keyboard. */
   footer?: ReactNode;
   /** False when the child is a list, which scrolls by itself. */
   scroll?: boolean;
-  scrollRef?: Ref<ScrollView>;
+  scrollRef?: RefObject<ScrollView | null>;
   onRefresh?(): unknown;
   children: ReactNode;
 }
@@ -24,6 +28,7 @@ interface Props extends HeaderProps {
 const aboveTabBar: Edge[] = ['top', 'left', 'right'];
 
 export function Screen({
+  subtitle,
   toolbar,
   footer,
   scroll = true,
@@ -35,6 +40,19 @@ export function Screen({
   const styles = useStyles();
   const hasTabBar = useContext(BottomTabBarHeightContext) !== undefined;
   const refreshControl = usePullToRefresh(onRefresh);
+  const [scrolled, setScrolled] = useState(false);
+  const line = subtitle ? (
+    <Text
+      variant="caption"
+      color="muted"
+      maxFontSizeMultiplier={1.5}
+      style={styles.line}
+    >
+      {subtitle}
+    </Text>
+  ) : null;
+  // The quiet line scrolls away where it can, which leaves room for a keyboard or large text.
+  const lineScrolls = scroll && !toolbar;
   return (
     <SafeAreaView
       edges={hasTabBar ? aboveTabBar : undefined}
@@ -44,18 +62,25 @@ export function Screen({
       <KeyboardAvoidingView behavior="padding" style={layout.fill}>
         <OfflineBanner />
         <ScreenHeader {...header} />
-        {toolbar ? (
-          <View style={[layout.gutter, styles.toolbar]}>{toolbar}</View>
-        ) : null}
+        {!lineScrolls && (
+          <View style={[layout.gutter, styles.toolbar]}>
+            {line}
+            {toolbar}
+          </View>
+        )}
+        <View style={[styles.edge, scrolled && styles.edgeShown]} />
         {scroll ? (
-          <ScrollView
+          <FormScroll
             ref={scrollRef}
-            keyboardShouldPersistTaps="handled"
             refreshControl={refreshControl}
             contentContainerStyle={layout.page}
+            onScroll={({ nativeEvent }) =>
+              setScrolled(nativeEvent.contentOffset.y > 0)
+            }
           >
+            {lineScrolls && line}
             {children}
-          </ScrollView>
+          </FormScroll>
         ) : (
           <View style={layout.fill}>{children}</View>
         )}
@@ -68,6 +93,9 @@ export function Screen({
 }
 
 const useStyles = makeStyles(({ colors }) => ({
+  edge: { height: 1 },
+  edgeShown: { backgroundColor: colors.divider },
+  line: { marginBottom: spacing.xs },
   toolbar: { gap: spacing.sm, paddingBottom: spacing.md },
   footer: {
     gap: spacing.sm,

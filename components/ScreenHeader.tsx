@@ -13,53 +13,49 @@ import { Text } from './Text';
 
 export interface HeaderProps {
   title: string;
-  /** The quiet line under the heading. */
-  subtitle?: string;
   /** Icon buttons, opposite the heading. */
   actions?: ReactNode;
 }
 
-export function ScreenHeader({ title, subtitle, actions }: HeaderProps) {
+export function ScreenHeader({ title, actions }: HeaderProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { key } = useRoute();
   const isPushed = useNavigationState(state => state.routes[0]?.key !== key);
   return (
-    <View style={[layout.gutter, styles.header]}>
-      <View style={styles.bar}>
-        {isPushed && (
-          <View style={styles.back}>
-            <IconButton
-              icon="chevron-back-outline"
-              label={t('common.back')}
-              onPress={navigation.goBack}
-            />
-          </View>
-        )}
-        <Text
-          variant="heading"
-          color="primary"
-          role="heading"
-          numberOfLines={2}
-          style={layout.fill}
-        >
-          {title}
-        </Text>
-        {actions ? <View style={styles.actions}>{actions}</View> : null}
-      </View>
-      {subtitle ? (
-        <Text variant="caption" color="muted" maxFontSizeMultiplier={1.5}>
-          {subtitle}
-        </Text>
-      ) : null}
+    <View style={[layout.gutter, styles.bar]}>
+      {isPushed && (
+        <View style={styles.back}>
+          <IconButton
+            icon="chevron-back-outline"
+            label={t('common.back')}
+            onPress={navigation.goBack}
+          />
+        </View>
+      )}
+      <Text
+        variant="heading"
+        color="primary"
+        role="heading"
+        numberOfLines={2}
+        style={layout.fill}
+      >
+        {title}
+      </Text>
+      {actions ? <View style={styles.actions}>{actions}</View> : null}
     </View>
   );
 }
 
 // The negative margins line an icon, not its touch target, up with the content.
 const styles = StyleSheet.create({
-  header: { paddingTop: spacing.md, paddingBottom: spacing.lg },
-  bar: { minHeight: touchTarget, flexDirection: 'row', alignItems: 'center' },
+  bar: {
+    minHeight: touchTarget,
+    marginTop: spacing.sm,
+    marginBottom: 2,
+    flexDirection: 'row',
+    alignItems: 'center',
+  },
   back: { marginLeft: -spacing.lg },
   actions: {
     flexDirection: 'row',

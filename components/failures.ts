@@ -4,8 +4,10 @@ import {
   type FieldValues,
   type UseFormReturn,
 } from 'react-hook-form';
+import { minuteMs } from '@chulgo/domain';
 import { failureOf, type Failure } from '../api/failure';
-import { i18n } from '../i18n';
+import { i18n, languageFor } from '../i18n';
+import { formats } from '../i18n/useFormat';
 import { showToast } from './toast';
 
 /** A screen's own words for the failures that it can explain better. */
@@ -13,7 +15,12 @@ export type Wording = Partial<Record<Failure['code'], string>>;
 
 /** Plain words for whatever a call rejected with. */
 export function failureMessage(error: unknown, wording?: Wording): string {
-  const { code } = failureOf(error);
+  const { code, retryAfterSeconds = 0 } = failureOf(error);
+  if (code === 'rate_limited' && retryAfterSeconds > 60) {
+    const { duration } = formats[languageFor([i18n.language])];
+    const wholeMinutes = Math.ceil(retryAfterSeconds / 60) * minuteMs;
+    return i18n.t('errors.tryAgainIn', { time: duration(wholeMinutes) });
+  }
   return wording?.[code] ?? i18n.t(`errors.failure.${code}`);
 }
 

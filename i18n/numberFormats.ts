@@ -21,14 +21,16 @@ function koreanUnits(amount: number): string {
 }
 
 const englishUnits = [
-  { from: 999_950_000, size: 1e9, mark: 'B' },
-  { from: 999_950, size: 1e6, mark: 'M' },
-  { from: 1_000, size: 1e3, mark: 'K' },
+  { from: 999_950_000, size: 1e9, mark: 'B', decimals: 2 },
+  { from: 999_950, size: 1e6, mark: 'M', decimals: 1 },
+  { from: 1_000, size: 1e3, mark: 'K', decimals: 1 },
 ];
 
 function englishShort(amount: number): string {
   const unit = englishUnits.find(({ from }) => amount >= from);
-  return unit ? number(amount / unit.size, 1) + unit.mark : number(amount);
+  return unit
+    ? number(amount / unit.size, unit.decimals) + unit.mark
+    : number(amount);
 }
 
 export function numberFormats(t: TFunction, language: Language) {

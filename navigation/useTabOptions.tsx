@@ -3,11 +3,11 @@ import { makeStyles } from '@rneui/themed';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { CountBadge, shortCount } from '../components/CountBadge';
 import { Icon, type IconName } from '../components/Icon';
-import { shortCount } from '../components/IconButton';
 import { Text } from '../components/Text';
 import { layout } from '../styles';
-import { fonts, radius, spacing } from '../theme';
+import { radius, spacing } from '../theme';
 
 const barHeight = 70;
 
@@ -30,20 +30,21 @@ export function useTabOptions<Name extends string>(tabs: Record<Name, Tab>) {
       headerShown: false,
       tabBarStyle: [styles.bar, { height: barHeight + bottom }],
       tabBarAccessibilityLabel: count
-        ? t('common.tabWithCount', { title, total: count })
+        ? t('common.tabWithCount', { title, total: shortCount(count) })
         : title,
-      tabBarBadge: count ? shortCount(count) : undefined,
-      tabBarBadgeStyle: styles.badge,
       tabBarLabelPosition: 'below-icon',
       tabBarLabel: ({ focused }) => (
-        <Text
-          variant="tag"
-          color={focused ? 'primary' : 'muted'}
-          allowFontScaling={false}
-          style={styles.label}
-        >
-          {title}
-        </Text>
+        <>
+          <Text
+            variant="tag"
+            color={focused ? 'primary' : 'muted'}
+            allowFontScaling={false}
+            style={styles.label}
+          >
+            {title}
+          </Text>
+          <CountBadge count={count} style={styles.count} />
+        </>
       ),
       tabBarIcon: ({ focused }) => (
         <View style={[layout.centered, styles.pill, focused && styles.focused]}>
@@ -59,11 +60,5 @@ const useStyles = makeStyles(({ colors }) => ({
   label: { marginTop: spacing.xs },
   pill: { width: 56, height: 30, borderRadius: radius.pill },
   focused: { backgroundColor: colors.primaryTint },
-  badge: {
-    end: -10,
-    fontFamily: fonts.strong,
-    fontSize: 11,
-    color: colors.onPrimary,
-    backgroundColor: colors.primary,
-  },
+  count: { top: 0, left: '50%', marginLeft: spacing.sm },
 }));

@@ -7,7 +7,7 @@ export default {
   idCard: 'Employee ID',
   details: 'Your details',
   photoAdvice:
-    'Show the whole card, sharp and without glare. Cover any resident registration number. Up to 10 MB.',
+    'One sharp photo of the whole card, up to 10\u00A0MB. Cover any resident registration number.',
   photoMissing: 'Add a photo of your employee ID.',
   sent: 'Application sent',
   status: 'Application',

@@ -44,7 +44,7 @@ export default {
     bad_email: 'Enter an address like name@example.com.',
     bad_phone: 'Enter a Korean number like 010-1234-5678.',
     bad_code: 'Enter the six digits from the email.',
-    taken: 'This is already in use.',
+    taken: 'This address already has an account.',
     wrong_code: 'That code is wrong or has expired.',
     wrong_password: 'That password is wrong.',
     password_length: `Use ${limits.passwordMin} to ${limits.passwordMax} characters.`,
@@ -69,5 +69,6 @@ export default {
     residual_twice: 'Give the residual in won or in percent, not both.',
     discount_range: 'The discount must be from ₩0 to the vehicle’s price.',
   } satisfies Record<FieldCode, string>,
+  tryAgainIn: 'Too many attempts. Try again in {{time}}.',
   noApp: 'No app on this phone can open that.',
 };

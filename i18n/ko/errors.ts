@@ -43,7 +43,7 @@ export default {
     bad_email: 'name@example.com 형식으로 입력해 주세요.',
     bad_phone: '010-1234-5678 형식의 국내 번호를 입력해 주세요.',
     bad_code: '메일로 받은 숫자 6자리를 입력해 주세요.',
-    taken: '이미 사용 중이에요.',
+    taken: '이미 가입된 이메일이에요.',
     wrong_code: '인증번호가 틀렸거나 만료됐어요.',
     wrong_password: '비밀번호가 맞지 않아요.',
     password_length: `${limits.passwordMin}~${limits.passwordMax}자로 입력해 주세요.`,
@@ -68,5 +68,6 @@ export default {
     residual_twice: '잔존가치는 금액과 비율 중 하나만 입력해 주세요.',
     discount_range: '할인은 0원부터 차량가까지 입력할 수 있어요.',
   },
+  tryAgainIn: '시도 횟수가 너무 많아요. {{time}} 후에 다시 시도해 주세요.',
   noApp: '이 휴대폰에는 열 수 있는 앱이 없어요.',
 } satisfies typeof en;

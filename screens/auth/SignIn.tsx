@@ -18,6 +18,7 @@ import { TextField } from '../../components/TextField';
 import { useAppSelector } from '../../store/hooks';
 import { selectSessionExpired } from '../../store/session';
 import { layout } from '../../styles';
+import { DeliveryDrawing } from './DeliveryDrawing';
 import { signInMethods, useSignIn } from './useSignIn';
 
 export function SignIn({
@@ -49,6 +50,7 @@ export function SignIn({
         />
       }
     >
+      <DeliveryDrawing />
       {expired && <Banner message={t('auth.sessionEnded')} />}
       <Card style={layout.form}>
         <Segmented
