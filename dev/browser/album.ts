@@ -18,7 +18,10 @@ export async function photograph(url: string): Promise<Blob> {
   const drawing = new Image();
   drawing.src = url;
   await drawing.decode();
-  const canvas = new OffscreenCanvas(drawing.width, drawing.height);
+  const canvas = document.createElement('canvas');
+  canvas.width = drawing.width;
+  canvas.height = drawing.height;
   canvas.getContext('2d')?.drawImage(drawing, 0, 0);
-  return canvas.convertToBlob({ type: 'image/jpeg' });
+  // Not `toBlob`, which can wait seconds for the page to fall idle.
+  return (await fetch(canvas.toDataURL('image/jpeg'))).blob();
 }

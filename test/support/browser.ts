@@ -24,6 +24,13 @@ interface PhoneOptions {
   controls?: Partial<Controls>;
 }
 
+export function launchChromium() {
+  return chromium.launch({
+    executablePath: inject('browser').chromiumPath,
+    args: ['--disable-gpu'],
+  });
+}
+
 /**
  * Gives a test file phones that run the app against `server`. They close after
  * each test, which fails if the app threw an error that it did not catch.
@@ -34,12 +41,9 @@ export function usePhones(server: { url: string }) {
   let site;
 
   beforeAll(async () => {
-    const { chromiumPath, outDir } = inject('browser');
+    const { outDir } = inject('browser');
     [browser, site] = await Promise.all([
-      chromium.launch({
-        executablePath: chromiumPath,
-        args: ['--disable-gpu'],
-      }),
+      launchChromium(),
       preview({
         configFile: false,
         appType: 'mpa',

@@ -1,5 +1,6 @@
 import axe from 'axe-core';
 import type { Locator, Page } from 'playwright-core';
+import { vi } from 'vitest';
 import type { Controls } from '../../dev/browser/controls';
 import type { PushMessage } from '../../device/push';
 
@@ -19,14 +20,20 @@ const tappable = [
 export class Phone {
   /** Uncaught errors. A test that expects one takes it out. */
   readonly errors: string[] = [];
+  private hasStream = false;
 
   constructor(readonly page: Page) {
     page.on('pageerror', error =>
       this.errors.push(error.stack ?? error.message),
     );
+    page.on('response', answer => {
+      this.hasStream ||=
+        answer.ok() && answer.url().endsWith('/requests/stream');
+    });
   }
 
   async launch(url: string) {
+    this.hasStream = false;
     await this.page.goto(url);
     await this.page.waitForFunction(() => window.phone);
   }
@@ -34,6 +41,11 @@ export class Phone {
   /** A cold start: storage, the token, local files and the controls stay. */
   restart() {
     return this.launch(this.page.url());
+  }
+
+  /** Waits until the app has opened its stream, so that it hears of what happens next. */
+  isLive() {
+    return vi.waitUntil(() => this.hasStream, { timeout: 20_000 });
   }
 
   close() {
@@ -83,6 +95,14 @@ export class Phone {
   /** Waits until the text is gone. First wait for the screen that would hold it. */
   seesNo(text: Name) {
     return this.text(text).first().waitFor({ state: 'detached' });
+  }
+
+  /** Waits until the picture with this label has really decoded. */
+  seesPicture(name: Name) {
+    return this.inFront(this.page.getByLabel(name, { exact: true }))
+      .locator('img')
+      .first()
+      .evaluate(image => image.decode());
   }
 
   set(changes: Partial<Controls>) {
