@@ -45,6 +45,11 @@ module.exports = {
       files: ['server/**', '.ci/**', ...tooling.map(folder => `${folder}/**`)],
       env: { node: true, es2022: true },
     },
+    {
+      files: ['test/**'],
+      // `useServer` and its kin register test hooks, not React's.
+      rules: { 'react-hooks/rules-of-hooks': 'off' },
+    },
     keepOut(['./index.js', 'phone/**'], ['server', 'screens', 'store', 'api']),
     keepOut(
       ['./*.ts', './*.tsx', 'navigation/**', 'screens/**'],
