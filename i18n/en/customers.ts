@@ -120,6 +120,7 @@ export default {
     none: 'None written',
     label: 'New note',
     example: 'What was said, and what comes next',
+    addShort: 'Add',
     add: 'Add note',
     full: `A deal can hold up to ${limits.dealTimeline} notes.`,
     unsent: 'This note wasn’t saved before the deal ended',

@@ -120,6 +120,7 @@ export default {
     none: '작성한 내용 없음',
     label: '새 메모',
     example: '통화 내용, 다음에 할 일',
+    addShort: '추가',
     add: '메모 추가',
     full: `메모는 거래마다 ${limits.dealTimeline}개까지 남길 수 있어요.`,
     unsent: '거래가 끝나기 전에 저장하지 못한 메모예요',

@@ -2,15 +2,11 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useImperativeHandle, useRef, type Ref } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { dealPatchSchema, limits, type Deal } from '@chulgo/domain';
+import { dealPatchSchema, type Deal } from '@chulgo/domain';
 import { useUpdateDealMutation } from '../../api/deals';
-import { Button } from '../../components/Button';
-import { FormFailure } from '../../components/FormFailure';
-import { TextField } from '../../components/TextField';
 import { showToast } from '../../components/toast';
 import { useSubmit } from '../../components/useSubmit';
-import { layout } from '../../styles';
+import { NoteField } from './NoteField';
 import { useNoteDraft } from './useNoteDraft';
 
 export interface NotesHandle {
@@ -30,7 +26,7 @@ const schema = dealPatchSchema.pick({ consultNotes: true });
 export function ConsultNotesForm({ deal, onSaved, ref }: Props) {
   const { t } = useTranslation();
   const draft = useNoteDraft('consultation', deal.id);
-  const [update, { isLoading }] = useUpdateDealMutation();
+  const [update] = useUpdateDealMutation();
   const form = useForm({
     resolver: zodResolver(schema),
     defaultValues: { consultNotes: draft.saved?.text ?? deal.consultNotes },
@@ -55,30 +51,20 @@ export function ConsultNotesForm({ deal, onSaved, ref }: Props) {
   }));
 
   return (
-    <View style={layout.stack}>
-      <TextField
-        control={form.control}
-        name="consultNotes"
-        label={t('customers.notes.consultation')}
-        placeholder={t('customers.notes.consultationExample')}
-        limit={limits.notes}
-        multiline
-        onChangeText={text =>
-          text.trim() === deal.consultNotes
-            ? draft.drop()
-            : draft.save({ text })
-        }
-      />
-      <FormFailure control={form.control} />
-      {(onSaved || typed?.trim() !== deal.consultNotes) && (
-        <Button
-          kind="secondary"
-          compact
-          title={t('customers.notes.save')}
-          loading={isLoading}
-          onPress={submit}
-        />
-      )}
-    </View>
+    <NoteField
+      control={form.control}
+      name="consultNotes"
+      label={t('customers.notes.consultation')}
+      placeholder={t('customers.notes.consultationExample')}
+      onChangeText={text =>
+        text.trim() === deal.consultNotes ? draft.drop() : draft.save({ text })
+      }
+      action={{
+        title: t('common.save'),
+        label: t('customers.notes.save'),
+        disabled: !onSaved && typed?.trim() === deal.consultNotes,
+        onPress: submit,
+      }}
+    />
   );
 }

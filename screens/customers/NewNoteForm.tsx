@@ -2,22 +2,18 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useRef } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { limits, noteInputSchema } from '@chulgo/domain';
+import { noteInputSchema } from '@chulgo/domain';
 import { useAddNoteMutation } from '../../api/deals';
-import { Button } from '../../components/Button';
-import { FormFailure } from '../../components/FormFailure';
-import { TextField } from '../../components/TextField';
 import { useSubmit } from '../../components/useSubmit';
 import { useDevice } from '../../device';
-import { layout } from '../../styles';
+import { NoteField } from './NoteField';
 import { useNoteDraft } from './useNoteDraft';
 
 export function NewNoteForm({ dealId }: { dealId: string }) {
   const { t } = useTranslation();
   const device = useDevice();
   const draft = useNoteDraft('note', dealId);
-  const [addNote, { isLoading }] = useAddNoteMutation();
+  const [addNote] = useAddNoteMutation();
   const form = useForm({
     resolver: zodResolver(noteInputSchema),
     defaultValues: { text: draft.saved?.text ?? '' },
@@ -46,26 +42,18 @@ export function NewNoteForm({ dealId }: { dealId: string }) {
   );
 
   return (
-    <View style={layout.stack}>
-      <TextField
-        control={form.control}
-        name="text"
-        label={t('customers.notes.label')}
-        limit={typed === '' ? undefined : limits.notes}
-        placeholder={t('customers.notes.example')}
-        multiline
-        onChangeText={keep}
-      />
-      <FormFailure control={form.control} />
-      {typed !== '' && (
-        <Button
-          kind="secondary"
-          compact
-          title={t('customers.notes.add')}
-          loading={isLoading}
-          onPress={submit}
-        />
-      )}
-    </View>
+    <NoteField
+      control={form.control}
+      name="text"
+      label={t('customers.notes.label')}
+      placeholder={t('customers.notes.example')}
+      onChangeText={keep}
+      action={{
+        title: t('customers.notes.addShort'),
+        label: t('customers.notes.add'),
+        disabled: typed === '',
+        onPress: submit,
+      }}
+    />
   );
 }

@@ -63,7 +63,7 @@ test('a deal goes from consultation to delivery, and a failed upload is retried 
   await phone.tap('Next stage');
   await phone.sees('Still to tick: Dashcam');
   await phone.tap('Dashcam');
-  await phone.tap('Step back');
+  await phone.control('Step back').dblclick();
   await phone.sees('Step 3 of 5');
   await phone.tap('Next stage');
   await phone.sees('Step 4 of 5');
