@@ -40,3 +40,5 @@ const styles = StyleSheet.create({
   button: { width: touchTarget, height: touchTarget },
   count: { top: 2, right: 0 },
 });
+
+export { shortCount } from './CountBadge';
