@@ -2,7 +2,8 @@ const apiUrl = require('./phone/apiUrl.config');
 
 module.exports = api => {
   const release =
-    api.env('production') && api.caller(caller => caller?.name === 'metro');
+    api.env() === 'production' &&
+    api.caller(caller => caller?.name === 'metro');
   return {
     presets: ['module:@react-native/babel-preset'],
     plugins: [

@@ -1,10 +1,10 @@
 import { Platform } from 'react-native';
-import PhoneFormData from 'react-native/Libraries/Network/FormData';
 import { files } from '../../phone/files';
 import { native, relaunch } from './native';
 import { disk } from './native/fileSystem';
+import { installPhoneGlobals } from './phoneGlobals';
 
-global.FormData = PhoneFormData;
+installPhoneGlobals();
 
 const pickerPaths = Platform.select({
   ios: [

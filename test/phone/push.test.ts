@@ -1,10 +1,9 @@
 import { Platform } from 'react-native';
-import { relayPush } from '../../device/relayPush';
+import { EventType } from 'react-native-notify-kit';
 import { Subject } from 'rxjs';
+import { relayPush } from '../../device/relayPush';
 import { native, relaunch, setLanguages } from './native';
 import { centre, sendEvent } from './native/notifications';
-
-const [dismissed, pressed, delivered] = [0, 1, 3];
 
 const won = {
   id: 'won-1',
@@ -132,12 +131,12 @@ test.each(['active', 'background'])(
   'only a tap opens a message while the app is %s',
   async state => {
     const { heard, notification } = await notified(arrived);
-    sendEvent(state, delivered, notification);
-    sendEvent(state, dismissed, notification);
-    sendEvent(state, pressed, { id: 'not ours' });
+    sendEvent(state, EventType.DELIVERED, notification);
+    sendEvent(state, EventType.DISMISSED, notification);
+    sendEvent(state, EventType.PRESS, { id: 'not ours' });
     expect(heard).toEqual([[arrived, 'received']]);
 
-    sendEvent(state, pressed, notification);
+    sendEvent(state, EventType.PRESS, notification);
     expect(heard.slice(1)).toEqual([[arrived, 'opened']]);
   },
 );
@@ -153,7 +152,7 @@ test.each([
     centre.launchedBy = asInitial ? notification : null;
     const app = launch();
     if (asEvent) {
-      sendEvent('background', pressed, notification);
+      sendEvent('background', EventType.PRESS, notification);
     }
 
     const first = app.listen();

@@ -1,6 +1,6 @@
 import { DeviceEventEmitter, Platform } from 'react-native';
 
-/** The API as the phone's network sees it. A call with no answer here fails as if offline. */
+/** The API as the phone's network sees it. A call with no answer here gets a 404. */
 export const network = {
   answers: {},
   calls: [],
@@ -22,13 +22,12 @@ function answer({ id, route, url }) {
   if (route === 'GET /requests/stream') {
     emit('didReceiveNetworkResponse', id, 200, headers, url);
     network.stream(':\n\n');
-  } else if (route in network.answers) {
-    emit('didReceiveNetworkResponse', id, 200, headers, url);
-    emit('didReceiveNetworkData', id, JSON.stringify(network.answers[route]));
-    emit('didCompleteNetworkResponse', id, null, false);
-  } else {
-    emit('didCompleteNetworkResponse', id, 'Could not connect', false);
+    return;
   }
+  const body = network.answers[route];
+  emit('didReceiveNetworkResponse', id, body ? 200 : 404, headers, url);
+  emit('didReceiveNetworkData', id, JSON.stringify(body ?? {}));
+  emit('didCompleteNetworkResponse', id, null, false);
 }
 
 function receive(request) {
