@@ -13,12 +13,15 @@ import { radius, spacing, touchTarget } from '../../theme';
 export function ArrivalsPill({ onPress }: { onPress(): void }) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const count = useAppSelector(state => selectWaitingRows(state).length);
+  const total = useAppSelector(state =>
+    shortCount(selectWaitingRows(state).length),
+  );
+  const count = parseInt(total, 10);
   return count > 0 ? (
     <Touchable onPress={() => onPress()} style={[layout.row, styles.pill]}>
       <Icon name="arrow-up-outline" size={16} color="onPrimary" />
       <Text variant="label" color="onPrimary" style={layout.shrink}>
-        {t('requests.arrivals', { count, total: shortCount(count) })}
+        {t('requests.arrivals', { count, total })}
       </Text>
     </Touchable>
   ) : null;

@@ -69,8 +69,10 @@ export const Feed = memo(() => {
         data={rows}
         renderItem={renderRow}
         initialNumToRender={6}
-        maxToRenderPerBatch={3}
-        windowSize={5}
+        // Each batch has a fixed cost, and the list fills a visible gap at once anyway.
+        maxToRenderPerBatch={8}
+        updateCellsBatchingPeriod={500}
+        windowSize={7}
         maintainVisibleContentPosition={scrolled ? holdPosition : undefined}
         onScroll={onScroll}
         onEndReached={loadMore}

@@ -1,5 +1,6 @@
 import {
   Observable,
+  asyncScheduler,
   defer,
   distinctUntilChanged,
   exhaustMap,
@@ -8,8 +9,10 @@ import {
   merge,
   repeat,
   skip,
+  startWith,
   switchMap,
   tap,
+  throttleTime,
   timer,
 } from 'rxjs';
 import { refreshQueries } from '../../api/base';
@@ -22,6 +25,8 @@ import {
   type EffectContext,
 } from './context';
 
+// Each return fetches everything again, so one route that always breaks would make a tight loop.
+const steadyForMs = 1_500;
 const probeDelay = () => 1_500 + Math.random() * 3_000;
 
 /** Each time that the server can be reached again. */
@@ -45,7 +50,10 @@ export const followConnection: Effect = context => {
   return merge(
     client.outcomes.pipe(
       map(outcome => outcome === 'offline'),
+      startWith(false),
       distinctUntilChanged(),
+      skip(1),
+      throttleTime(steadyForMs, asyncScheduler, { trailing: true }),
       tap(offline => dispatch(offlineChanged(offline))),
     ),
     hints.pipe(

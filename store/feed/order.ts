@@ -1,4 +1,4 @@
-import { lruMemoize } from '@reduxjs/toolkit';
+import { lruMemoize, weakMapMemoize } from '@reduxjs/toolkit';
 import { shallowEqual } from 'react-redux';
 import { matchesFilter, type FeedFilter, type FeedRow } from '@chulgo/domain';
 
@@ -47,6 +47,6 @@ export function distinctRows(rows: FeedRow[]): FeedRow[] {
   return [...byId.values()];
 }
 
-export function idsOf(rows: FeedRow[]): Set<string> {
-  return new Set(rows.map(row => row.id));
-}
+export const idsOf = weakMapMemoize(
+  (rows: FeedRow[]): ReadonlySet<string> => new Set(rows.map(row => row.id)),
+);

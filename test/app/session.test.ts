@@ -78,6 +78,15 @@ test('a timeout counts as offline, and the app recovers by itself', async () => 
   await rig.shows(selectOffline, false);
 });
 
+test('one route that always breaks does not make the app call without pause', async () => {
+  await rig.signIn();
+  rig.server.routes[`GET /deals/${deal.id}`] = (_call, response) =>
+    void response.destroy();
+  rig.dispatch(dealsApi.endpoints.deal.initiate(deal.id));
+  await pass(15_000);
+  expect(rig.server.callsTo('GET /deals').length).toBeLessThan(15);
+});
+
 test.each([false, null])(
   'the system saying %s is no reason to be offline while the API answers',
   async connected => {
