@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import type { Dealer } from './account';
 import type { FeedRow, RequestStatus } from './request';
 import { idSchema, instantSchema, pageOf } from './wire';
 
@@ -50,3 +51,17 @@ export type StreamEvent =
   | { event: 'requestChanged'; data: { id: string; status: RequestStatus } }
   | { event: Notification['type']; data: Notification }
   | { event: 'resync'; data: Record<string, never> };
+
+/**
+ * A suspended dealer is mailed only a reviewer's decisions. The toggle silences
+ * lost bids, but never a win, since a customer is then waiting for a call.
+ */
+export function deservesMail(
+  { type, result }: Pick<Notification, 'type' | 'result'>,
+  { status, pushOptIn }: Pick<Dealer, 'status' | 'pushOptIn'>,
+): boolean {
+  if (status === 'suspended') {
+    return type === 'review';
+  }
+  return type !== 'selection' || result === 'selected' || pushOptIn.selection;
+}

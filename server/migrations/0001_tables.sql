@@ -95,14 +95,14 @@ CREATE TABLE "templates" (
 --> statement-breakpoint
 ALTER TABLE "templates" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
 CREATE TABLE "attempts" (
-	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"id" uuid PRIMARY KEY DEFAULT app.new_id() NOT NULL,
 	"key" text NOT NULL,
 	"expires_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
 ALTER TABLE "attempts" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
 CREATE TABLE "codes" (
-	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"id" uuid PRIMARY KEY DEFAULT app.new_id() NOT NULL,
 	"key" text NOT NULL,
 	"use" text NOT NULL,
 	"account_id" uuid,
@@ -194,6 +194,13 @@ CREATE TABLE "notifications" (
 );
 --> statement-breakpoint
 ALTER TABLE "notifications" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "request_digests" (
+	"account_id" uuid PRIMARY KEY NOT NULL,
+	"sent_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
+	"covered_until" timestamp (3) with time zone
+);
+--> statement-breakpoint
+ALTER TABLE "request_digests" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
 CREATE TABLE "partners" (
 	"id" uuid PRIMARY KEY DEFAULT app.new_id() NOT NULL,
 	"name" text NOT NULL,
@@ -263,6 +270,7 @@ ALTER TABLE "media" ADD CONSTRAINT "media_deal_id_deals_id_fk" FOREIGN KEY ("dea
 ALTER TABLE "notifications" ADD CONSTRAINT "notifications_account_id_accounts_id_fk" FOREIGN KEY ("account_id") REFERENCES "public"."accounts"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notifications" ADD CONSTRAINT "notifications_request_id_requests_id_fk" FOREIGN KEY ("request_id") REFERENCES "public"."requests"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notifications" ADD CONSTRAINT "notifications_deal_id_deals_id_fk" FOREIGN KEY ("deal_id") REFERENCES "public"."deals"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "request_digests" ADD CONSTRAINT "request_digests_account_id_accounts_id_fk" FOREIGN KEY ("account_id") REFERENCES "public"."accounts"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "requests" ADD CONSTRAINT "requests_partner_id_partners_id_fk" FOREIGN KEY ("partner_id") REFERENCES "public"."partners"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "account_events_account_id_created_at_index" ON "account_events" USING btree ("account_id","created_at");--> statement-breakpoint
 CREATE UNIQUE INDEX "accounts_email" ON "accounts" USING btree ("email") WHERE deleted_at is null;--> statement-breakpoint
@@ -287,6 +295,7 @@ CREATE INDEX "media_deal_id_index" ON "media" USING btree ("deal_id");--> statem
 CREATE INDEX "media_unattached" ON "media" USING btree ("created_at") WHERE attached_at is null;--> statement-breakpoint
 CREATE INDEX "notifications_account_id_created_at_id_index" ON "notifications" USING btree ("account_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "notifications_unread" ON "notifications" USING btree ("account_id") WHERE read_at is null;--> statement-breakpoint
+CREATE INDEX "notifications_with_reason" ON "notifications" USING btree ("deal_id") WHERE reason is not null;--> statement-breakpoint
 CREATE INDEX "webhooks_partner_id_next_attempt_at_index" ON "webhooks" USING btree ("partner_id","next_attempt_at");--> statement-breakpoint
 CREATE INDEX "requests_newest" ON "requests" USING btree ("created_at","id") WHERE status = 'open';--> statement-breakpoint
 CREATE INDEX "requests_closing" ON "requests" USING btree ("deadline","id") WHERE status = 'open';--> statement-breakpoint

@@ -29,8 +29,22 @@ export const notifications = pgTable(
     index('notifications_unread')
       .on(table.accountId)
       .where(sql`read_at is null`),
+    index('notifications_with_reason')
+      .on(table.dealId)
+      .where(sql`reason is not null`),
     allow('dealer', 'all', isCaller(table.accountId)),
     allow('reviewer', 'all', sql`${table.type} <> 'selection'`),
     allow('partner', 'all', pointsToVisible(table.requestId, requests.id)),
   ],
 );
+
+/** Where each dealer's mail of matching requests has got to. */
+export const requestDigests = pgTable('request_digests', {
+  accountId: uuid()
+    .primaryKey()
+    .references(() => accounts.id),
+  /** When the last one was sent, or tried. */
+  sentAt: stamp(),
+  /** When the newest request that it named was created. */
+  coveredUntil: instant(),
+}).enableRLS();
