@@ -1,11 +1,9 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { knownBrands } from '@chulgo/domain';
 import { useFormat } from '../i18n/useFormat';
-import { layout } from '../styles';
 import { Chip } from './Chip';
-import { Field } from './Field';
+import { ChipGroup } from './ChipGroup';
 
 const bestSellers = knownBrands.slice(0, 10);
 
@@ -17,7 +15,7 @@ interface Props {
 }
 
 /** Chooses any number of brands. The best sellers show at first, and the rest on request. */
-export function BrandChips({ label, hint, value, onChange }: Props) {
+export function BrandChips({ value, ...group }: Props) {
   const { t } = useTranslation();
   const format = useFormat();
   const [showAll, setShowAll] = useState(false);
@@ -29,30 +27,19 @@ export function BrandChips({ label, hint, value, onChange }: Props) {
     ...value,
   ]);
   return (
-    <Field label={label} hint={hint}>
-      <View role="group" aria-label={label} style={layout.wrap}>
-        {[...shown].map(brand => (
-          <Chip
-            key={brand}
-            label={format.brand(brand)}
-            selected={value.includes(brand)}
-            onPress={() =>
-              onChange(
-                value.includes(brand)
-                  ? value.filter(other => other !== brand)
-                  : [...value, brand],
-              )
-            }
-          />
-        ))}
-        {!showAll && (
-          <Chip
-            icon="add-outline"
-            label={t('common.moreBrands')}
-            onPress={() => setShowAll(true)}
-          />
-        )}
-      </View>
-    </Field>
+    <ChipGroup
+      {...group}
+      options={[...shown]}
+      labelOf={format.brand}
+      value={value}
+    >
+      {!showAll && (
+        <Chip
+          icon="add-outline"
+          label={t('common.moreBrands')}
+          onPress={() => setShowAll(true)}
+        />
+      )}
+    </ChipGroup>
   );
 }

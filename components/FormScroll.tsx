@@ -39,8 +39,10 @@ export function FormScroll({ ref, onScroll, ...props }: Props) {
     focused.current?.measureInWindow((_x, boxTop, _width, boxHeight) =>
       frame?.measureInWindow((_left, top, _across, height) => {
         const hidden = boxTop + boxHeight + noteHeight - (top + height);
-        if (hidden > 0) {
-          scroll.current?.scrollTo({ y: offset.current + hidden });
+        // The top of a tall field stays in view, since the caret may be there.
+        const shift = Math.min(hidden, boxTop - top);
+        if (shift > 0) {
+          scroll.current?.scrollTo({ y: offset.current + shift });
         }
       }),
     );

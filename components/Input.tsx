@@ -63,6 +63,8 @@ export function Input({
         placeholderTextColor={theme.colors.muted}
         cursorColor={theme.colors.primary}
         keyboardAppearance={theme.mode}
+        // iOS follows the caret only in a field that grows rather than scrolls.
+        scrollEnabled={!props.multiline}
         {...props}
         onFocus={event => {
           changeFocus(true);
@@ -112,7 +114,7 @@ export const useInputStyles = makeStyles(({ colors }) => ({
     outlineStyle: 'solid',
     outlineWidth: 0,
   },
-  multiline: { minHeight: 96, maxHeight: 200, textAlignVertical: 'top' },
+  multiline: { minHeight: 96, textAlignVertical: 'top' },
   muted: { color: colors.muted },
   icon: { paddingLeft: 10 },
   suffix: { paddingRight: 10 },

@@ -66,7 +66,8 @@ function distinctItems<Item extends { id: string }>(pages: Page<Item>[]) {
   return [...new Map(items.map(item => [item.id, item])).values()];
 }
 
-function ListEnd({ query }: { query: PagedQuery<unknown> }) {
+/** Under a list's last row: the next page arriving, or why it did not. */
+export function ListEnd({ query }: { query: PagedQuery<unknown> }) {
   const { t } = useTranslation();
   if (query.isFetchingNextPage) {
     return <Placeholder cards={1} />;

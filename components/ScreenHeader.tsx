@@ -23,7 +23,7 @@ export function ScreenHeader({ title, actions }: HeaderProps) {
   const { key } = useRoute();
   const isPushed = useNavigationState(state => state.routes[0]?.key !== key);
   return (
-    <View style={[layout.gutter, styles.bar]}>
+    <View style={[layout.gutter, styles.bar, !isPushed && styles.wrapping]}>
       {isPushed && (
         <View style={styles.back}>
           <IconButton
@@ -38,7 +38,7 @@ export function ScreenHeader({ title, actions }: HeaderProps) {
         color="primary"
         role="heading"
         numberOfLines={2}
-        style={layout.fill}
+        style={[layout.grow, layout.shrink]}
       >
         {title}
       </Text>
@@ -56,6 +56,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
   },
+  wrapping: { flexWrap: 'wrap', alignContent: 'center' },
   back: { marginLeft: -spacing.lg },
   actions: {
     flexDirection: 'row',

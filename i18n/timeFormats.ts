@@ -30,13 +30,18 @@ export function timeFormats(t: TFunction, language: Language) {
   function span(ms: number, unitCount: number): string {
     const largest = units.findIndex(({ size }) => ms >= size);
     if (largest < 0) {
-      return t('format.seconds', { count: Math.max(0, Math.floor(ms / 1000)) });
+      return t('format.seconds', { value: Math.max(0, Math.floor(ms / 1000)) });
     }
     return units
       .slice(largest, largest + unitCount)
       .flatMap(({ name, size, within }) => {
-        const count = Math.floor((ms % within) / size);
-        return count ? [t(`format.${name}`, { count })] : [];
+        const value = Math.floor((ms % within) / size);
+        // Without Intl.PluralRules a `count` costs i18next a thrown error, and only days need one.
+        const words =
+          name === 'days'
+            ? t('format.days', { count: value })
+            : t(`format.${name}`, { value });
+        return value ? [words] : [];
       })
       .join(' ');
   }

@@ -5,9 +5,9 @@ export default {
   km: '{{distance}} km',
   days_one: '{{count}} day',
   days_other: '{{count}} days',
-  hours: '{{count}} hr',
-  minutes: '{{count}} min',
-  seconds: '{{count}} sec',
+  hours: '{{value}} hr',
+  minutes: '{{value}} min',
+  seconds: '{{value}} sec',
   justNow: 'Just now',
   ago: '{{time}} ago',
 };

@@ -7,9 +7,9 @@ export default {
   km: '{{distance}}km',
   days_one: '{{count}}일',
   days_other: '{{count}}일',
-  hours: '{{count}}시간',
-  minutes: '{{count}}분',
-  seconds: '{{count}}초',
+  hours: '{{value}}시간',
+  minutes: '{{value}}분',
+  seconds: '{{value}}초',
   justNow: '방금',
   ago: '{{time}} 전',
 } satisfies typeof en;
