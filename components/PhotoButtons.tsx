@@ -51,6 +51,13 @@ export function PhotoButtons({ limit = 1, disabled, onPicked }: Props) {
   };
   return (
     <>
+      {problem && (
+        <Banner
+          tone="warning"
+          message={t(`photos.${problem}`)}
+          action={problem.startsWith('denied') ? settings : undefined}
+        />
+      )}
       <Field hint={offline ? t('photos.offline') : undefined}>
         <View style={layout.buttons}>
           {sources.map(({ source, icon }) => (
@@ -67,13 +74,6 @@ export function PhotoButtons({ limit = 1, disabled, onPicked }: Props) {
           ))}
         </View>
       </Field>
-      {problem && (
-        <Banner
-          tone="warning"
-          message={t(`photos.${problem}`)}
-          action={problem.startsWith('denied') ? settings : undefined}
-        />
-      )}
     </>
   );
 }

@@ -68,6 +68,7 @@ export function Segmented<Value>({
           buttons={options.map((option, index) => (
             <Text
               variant="label"
+              maxFontSizeMultiplier={1.5}
               color={index === chosen ? 'onPrimary' : 'muted'}
             >
               {option.label}

@@ -54,7 +54,8 @@ export function ToastHost() {
 
 const useStyles = makeStyles(({ colors }) => ({
   toast: {
-    maxWidth: '92%',
+    alignSelf: 'stretch',
+    marginHorizontal: spacing.sm,
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,
     borderRadius: radius.card,

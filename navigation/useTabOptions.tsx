@@ -39,6 +39,7 @@ export function useTabOptions<Name extends string>(tabs: Record<Name, Tab>) {
             variant="tag"
             color={focused ? 'primary' : 'muted'}
             allowFontScaling={false}
+            numberOfLines={1}
             style={styles.label}
           >
             {title}
@@ -57,7 +58,7 @@ export function useTabOptions<Name extends string>(tabs: Record<Name, Tab>) {
 
 const useStyles = makeStyles(({ colors }) => ({
   bar: { paddingTop: 6 },
-  label: { marginTop: spacing.xs },
+  label: { maxWidth: '100%', marginTop: spacing.xs },
   pill: { width: 56, height: 30, borderRadius: radius.pill },
   focused: { backgroundColor: colors.primaryTint },
   count: { top: 0, left: '50%', marginLeft: spacing.sm },

@@ -13,7 +13,6 @@ export default {
     code: 'With a code',
   },
   forgot: 'Forgot your password?',
-  newHere: 'New to Chulgo?',
   sessionEnded:
     'Your session has ended. Sign in again to carry on. Unsent work is kept.',
   code: {

@@ -10,7 +10,6 @@ export default {
   signIn: '로그인',
   method: { label: '로그인 방법', password: '비밀번호로', code: '인증번호로' },
   forgot: '비밀번호를 잊으셨나요?',
-  newHere: '처음이신가요?',
   sessionEnded:
     '로그인이 만료됐어요. 다시 로그인하면 작성 중이던 내용을 이어서 쓸 수 있어요.',
   code: {

@@ -47,13 +47,14 @@ export function ApplicationForm({
   function photo() {
     if (picked) {
       return (
-        <Image
-          accessible
-          aria-label={label}
-          source={{ uri: picked }}
-          resizeMode="contain"
-          style={styles.photo}
-        />
+        <View accessible role="img" aria-label={label} style={styles.photo}>
+          <Image
+            aria-hidden
+            source={{ uri: picked }}
+            resizeMode="contain"
+            style={layout.fill}
+          />
+        </View>
       );
     }
     if (upload) {
@@ -108,6 +109,7 @@ const useStyles = makeStyles(({ colors }) => ({
   photo: {
     width: '100%',
     aspectRatio: 1.6,
+    overflow: 'hidden',
     borderRadius: radius.card,
     backgroundColor: colors.field,
   },

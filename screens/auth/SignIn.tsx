@@ -4,7 +4,6 @@ import {
 } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
@@ -42,6 +41,14 @@ export function SignIn({
     <Screen
       title={t('common.appName')}
       subtitle={t('auth.tagline')}
+      actions={
+        <Button
+          kind="quiet"
+          icon="person-add-outline"
+          title={t('auth.signUp.title')}
+          onPress={() => navigation.navigate('SignUp')}
+        />
+      }
       footer={
         <SubmitButton
           control={control}
@@ -104,15 +111,6 @@ export function SignIn({
           }
         />
       )}
-      <View style={layout.grow} />
-      <View style={[layout.wrap, layout.centered]}>
-        <Text color="muted">{t('auth.newHere')}</Text>
-        <Button
-          kind="quiet"
-          title={t('auth.signUp.title')}
-          onPress={() => navigation.navigate('SignUp')}
-        />
-      </View>
     </Screen>
   );
 }
