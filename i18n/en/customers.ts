@@ -103,12 +103,7 @@ export default {
     title: 'Agreed bid',
     vehicle: 'Vehicle',
     product: 'Product',
-    monthlyPayment: 'Monthly payment',
-    term: 'Term',
-    residual: 'Residual value',
     mileage: 'Yearly mileage',
-    discount: 'Discount',
-    included: 'Included',
     share: 'Share terms',
   },
   notes: {

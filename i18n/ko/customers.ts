@@ -103,12 +103,7 @@ export default {
     title: '낙찰 조건',
     vehicle: '차량',
     product: '상품',
-    monthlyPayment: '월 납입금',
-    term: '계약 기간',
-    residual: '잔존가치',
     mileage: '연간 주행거리',
-    discount: '할인',
-    included: '포함',
     share: '조건 공유',
   },
   notes: {

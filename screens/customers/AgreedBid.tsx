@@ -2,8 +2,9 @@ import { useTranslation } from 'react-i18next';
 import { downPaymentKindOf, formatPhone, type Deal } from '@chulgo/domain';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
+import { Paragraph } from '../../components/Paragraph';
 import { Row } from '../../components/Row';
-import { Text } from '../../components/Text';
+import { useBidTerms } from '../../components/useBidTerms';
 import { useOtherApp } from '../../components/useOtherApp';
 import { useFormat } from '../../i18n/useFormat';
 import { useAppSelector } from '../../store/hooks';
@@ -14,36 +15,28 @@ function useAgreedTerms({ bid, request }: Deal) {
   const { t } = useTranslation();
   const format = useFormat();
   const { productType, downPayment, annualMileageKm } = request;
-  const terms: [label: string, value: string | false][] = [
-    [
-      t('customers.terms.vehicle'),
-      [format.vehicle(request), request.trim].filter(Boolean).join(' '),
-    ],
-    [t('customers.terms.product'), t(`labels.product.${productType}`)],
-    [t('customers.terms.monthlyPayment'), format.won(bid.monthlyPayment)],
-    [t('customers.terms.term'), format.months(bid.termMonths)],
-    [
-      t(`labels.downPaymentKind.${downPaymentKindOf(request)}`),
-      downPayment > 0 && format.won(downPayment),
-    ],
-    [
-      t('customers.terms.residual'),
-      productType !== 'instalment' &&
-        `${format.won(bid.residualValue)} (${format.percent(bid.residualPct)})`,
-    ],
-    [
-      t('customers.terms.mileage'),
-      annualMileageKm !== null && format.km(annualMileageKm),
-    ],
-    [t('customers.terms.discount'), format.won(bid.discount)],
+  const { figures, services } = useBidTerms(bid, productType);
+  const rows = [
+    {
+      label: t('customers.terms.vehicle'),
+      value: [format.vehicle(request), request.trim].filter(Boolean).join(' '),
+    },
+    {
+      label: t('customers.terms.product'),
+      value: t(`labels.product.${productType}`),
+    },
+    ...figures,
+    downPayment > 0 && {
+      label: t(`labels.downPaymentKind.${downPaymentKindOf(request)}`),
+      value: format.won(downPayment),
+    },
+    annualMileageKm !== null && {
+      label: t('customers.terms.mileage'),
+      value: format.km(annualMileageKm),
+    },
+    ...services,
   ];
-  return [
-    ...terms.flatMap(([label, value]) => (value ? { label, value } : [])),
-    ...bid.services.map(({ type, note }) => ({
-      label: t(`labels.service.${type}`),
-      value: note || t('customers.terms.included'),
-    })),
-  ];
+  return rows.filter(row => row !== false);
 }
 
 export function AgreedBid({ deal }: { deal: Deal }) {
@@ -67,7 +60,7 @@ export function AgreedBid({ deal }: { deal: Deal }) {
       {terms.map(term => (
         <Row key={term.label} {...term} />
       ))}
-      {comment !== '' && <Text color="muted">{comment}</Text>}
+      <Paragraph label={t('bids.field.comment')} text={comment} />
       <Button
         kind="secondary"
         compact

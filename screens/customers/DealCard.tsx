@@ -7,6 +7,7 @@ import type { AgendaItem, DealSummary } from '@chulgo/domain';
 import { useLazyDealQuery } from '../../api/deals';
 import { Card } from '../../components/Card';
 import { toastFailure } from '../../components/failures';
+import { Icon } from '../../components/Icon';
 import { IconButton } from '../../components/IconButton';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
@@ -29,6 +30,7 @@ export const DealCard = memo(({ deal, due }: DealCardProps) => {
   const navigation = useNavigation();
   const action = useNextAction(deal, due);
   const initial = deal.customerInitial;
+  const erased = initial === '';
   const vehicle = format.vehicle(deal);
   const payment = t('customers.perMonth', {
     amount: format.won(deal.monthlyPayment),
@@ -43,9 +45,13 @@ export const DealCard = memo(({ deal, due }: DealCardProps) => {
         style={[layout.fill, layout.control, styles.summary]}
       >
         <View style={[styles.initial, layout.centered]}>
-          <Text variant="title" color="primary" allowFontScaling={false}>
-            {initial}
-          </Text>
+          {erased ? (
+            <Icon name="person-outline" />
+          ) : (
+            <Text variant="title" color="primary" allowFontScaling={false}>
+              {initial}
+            </Text>
+          )}
         </View>
         <View style={[layout.fill, styles.lines]}>
           <Text variant="strong">{vehicle}</Text>
@@ -57,10 +63,12 @@ export const DealCard = memo(({ deal, due }: DealCardProps) => {
           </Text>
         </View>
       </Touchable>
-      <CallButton
-        dealId={deal.id}
-        label={t('customers.callRow', { initial, vehicle })}
-      />
+      {!erased && (
+        <CallButton
+          dealId={deal.id}
+          label={t('customers.callRow', { initial, vehicle })}
+        />
+      )}
     </Card>
   );
 });

@@ -1,15 +1,17 @@
 import type { ReactElement } from 'react';
 import { SectionList, StyleSheet, View } from 'react-native';
-import { QueryState, type Query } from '../../components/QueryState';
+import { ListEnd } from '../../components/PagedList';
+import { QueryState } from '../../components/QueryState';
 import { usePullToRefresh } from '../../components/usePullToRefresh';
 import { layout } from '../../styles';
 import { spacing } from '../../theme';
 import { DealCard, type DealCardProps } from './DealCard';
 import { RefusedTicks } from './RefusedTicks';
 import { SectionHeading } from './SectionHeading';
+import type { useLiveDeals } from './useLiveDeals';
 
 interface Props {
-  query: Query & { data?: unknown };
+  query: ReturnType<typeof useLiveDeals>['query'];
   sections: { key: string; title: string; data: DealCardProps[] }[];
   empty: ReactElement;
   footer?: ReactElement;
@@ -29,7 +31,12 @@ export function DealSections({ query, sections, empty, footer }: Props) {
       ItemSeparatorComponent={Gap}
       ListHeaderComponent={<RefusedTicks style={styles.afterSection} />}
       ListEmptyComponent={query.data ? empty : <QueryState query={query} />}
-      ListFooterComponent={footer}
+      ListFooterComponent={
+        <View style={layout.stack}>
+          {query.data && <ListEnd query={query} />}
+          {footer}
+        </View>
+      }
       stickySectionHeadersEnabled={false}
       keyboardShouldPersistTaps="handled"
       refreshControl={refreshControl}

@@ -39,7 +39,7 @@ test('a deal goes from consultation to delivery, and a failed upload is retried 
   const { dealer, read } = await wonDeal('consultation');
   const phone = await openPhone({ as: dealer });
   await openDeal(phone);
-  expect.soft(await phone.accessibilityFaults()).toEqual([]);
+  expect(await phone.accessibilityFaults()).toEqual([]);
 
   await phone.tap('Share terms');
   const [{ value: summary }] = await phone.handedOver();

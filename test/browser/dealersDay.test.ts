@@ -71,7 +71,7 @@ test('one morning with 40 deals: Today names those that need something, until ea
     'Consultation',
     'Make the first call',
   );
-  expect.soft(await phone.accessibilityFaults()).toEqual([]);
+  expect(await phone.accessibilityFaults()).toEqual([]);
   await phone.tap('Today (6)');
 
   const inDeal = work => async model => {
