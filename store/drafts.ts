@@ -5,7 +5,12 @@ import { sessionOpened, signedOut } from './lifecycle';
 const maxDrafts = 200;
 
 /** A form's values are held as JSON, since only the form knows their shape. */
-export const draftSchema = z.object({ key: z.string(), json: z.string() });
+export const draftSchema = z.object({
+  key: z.string(),
+  json: z.string(),
+  /** After this instant the form can't be sent, and the next launch drops it. */
+  until: z.string().optional(),
+});
 type Draft = z.infer<typeof draftSchema>;
 
 /** The latest comes first. */

@@ -1,4 +1,5 @@
 import type * as z from 'zod';
+import { serverNow } from '../../api/clock';
 import type { Files } from '../../device/files';
 import type { Disk } from './disk';
 import { accountKey, partsOfKey, unsentSchemas, type Unsent } from './format';
@@ -9,8 +10,11 @@ export async function readUnsent(
 ): Promise<Unsent> {
   const read = async <Item>(name: keyof Unsent, schema: z.ZodType<Item[]>) =>
     (await disk.read({ key: accountKey(accountId, name), schema })) ?? [];
+  const drafts = await read('drafts', unsentSchemas.drafts);
   return {
-    drafts: await read('drafts', unsentSchemas.drafts),
+    drafts: drafts.filter(
+      ({ until }) => !until || serverNow() < Date.parse(until),
+    ),
     ticks: await read('ticks', unsentSchemas.ticks),
     refusedTicks: await read('refusedTicks', unsentSchemas.refusedTicks),
     uploads: await read('uploads', unsentSchemas.uploads),

@@ -57,7 +57,10 @@ export const persist: Effect = ({ watch, disk, client }) => {
   };
 
   return merge(
-    save(stored.me.key, watch(selectMe).pipe(filter(Boolean))),
+    watch(selectMe).pipe(
+      filter(Boolean),
+      tap(me => disk.write(stored.me.key, JSON.stringify(me))),
+    ),
     save(stored.language.key, changesOf(selectChosenLanguage)),
     save(stored.filter.key, changesOf(selectFilter)),
     save(stored.clockLead.key, client.outcomes.pipe(map(clockLeadSeconds))),

@@ -136,6 +136,10 @@ test('a 401 clears the deals, and unsent work waits for the same account through
     1, 1, 1,
   ]);
   expect(rig.server.callsTo('PUT /deals')).toHaveLength(1);
+
+  await rig.setOnline(false);
+  await rig.restart();
+  expect(rig.select(selectMe)).toEqual(me);
 });
 
 test.each([

@@ -6,7 +6,7 @@ import { draftSaved } from '../../store/drafts';
 import { loadFeed } from '../../store/feed/load';
 import { selectFeedRows } from '../../store/feed/selectors';
 import { selectMe } from '../../store/session';
-import { aDealer, manyRequests } from './rig/samples';
+import { at, manyRequests } from './rig/samples';
 import { heldBack } from './rig/scriptedServer';
 import { eventually } from './rig/time';
 import version1 from './storedPhoneV1.json';
@@ -87,6 +87,14 @@ test('one damaged draft does not cost the others', async () => {
   expect(rig.store.getState().drafts).toEqual(version1[accountKey('drafts')]);
 });
 
+test('a draft that can no longer be sent is dropped at the next launch', async () => {
+  await rig.signIn();
+  rig.dispatch(draftSaved({ key: 'late', json: '{}', until: at(1) }));
+  rig.dispatch(draftSaved({ key: 'open', json: '{}', until: at(9_000) }));
+  await rig.restart();
+  expect(rig.store.getState().drafts).toMatchObject([{ key: 'open' }]);
+});
+
 test('a copy is erased once the server no longer has the row', async () => {
   await launchWith();
   await rig.dispatch(deal.initiate(dealId));
@@ -96,7 +104,7 @@ test('a copy is erased once the server no longer has the row', async () => {
 test('with a full disk the app carries on from memory', async () => {
   const warn = jest.spyOn(console, 'warn').mockImplementation(() => {});
   rig.device.storage.setItem = () => Promise.reject(new Error('Disk full'));
-  const dealer = await rig.signIn(aDealer());
+  const dealer = await rig.signIn();
   rig.dispatch(draftSaved({ key: 'note', json: '"Kept"' }));
   await rig.close();
   expect([rig.select(selectMe), rig.store.getState().drafts.length]).toEqual([
