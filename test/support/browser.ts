@@ -116,12 +116,12 @@ export function usePhones(server: { url: string }) {
   };
 }
 
-/** Runs in the page. As on a phone, icons keep their size. */
+/** Runs in the page. As on a phone, icons and tabs keep their size. */
 function scaleText(scale: number) {
   const sheet = new CSSStyleSheet();
   sheet.replaceSync(`
     body * { text-size-adjust: ${scale * 100}% }
-    body [style*=Ionicons] { text-size-adjust: 100% }
+    body [style*=Ionicons], body [role=tablist] * { text-size-adjust: 100% }
   `);
   document.adoptedStyleSheets.push(sheet);
 }

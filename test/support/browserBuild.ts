@@ -1,9 +1,10 @@
-import { mkdtemp, rm } from 'node:fs/promises';
+import { rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { build, mergeConfig } from 'vite';
 import { appConfig } from '../../dev/vite/appConfig';
 import { findChromium } from './chromium';
+import { randomName } from './samples';
 
 /** Vitest's global set-up: builds the app once for all browser tests of a run. */
 export default async function setup(project) {
@@ -15,7 +16,7 @@ export default async function setup(project) {
     process.exit(1);
   }
 
-  const outDir = await mkdtemp(join(tmpdir(), 'chulgo-browser-'));
+  const outDir = join(tmpdir(), randomName('chulgo_browser'));
   const config = appConfig('production');
   await build(
     mergeConfig(config, {
