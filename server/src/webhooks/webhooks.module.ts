@@ -1,4 +1,5 @@
 import { Module } from '@nestjs/common';
+import { WebhookSender } from './webhookSender.service';
 
-@Module({})
+@Module({ providers: [WebhookSender] })
 export class WebhooksModule {}
