@@ -293,6 +293,7 @@ CREATE INDEX "timeline_entries_deal_id_created_at_index" ON "timeline_entries" U
 CREATE INDEX "media_owner_id_attached_at_index" ON "media" USING btree ("owner_id","attached_at");--> statement-breakpoint
 CREATE INDEX "media_deal_id_index" ON "media" USING btree ("deal_id");--> statement-breakpoint
 CREATE INDEX "media_unattached" ON "media" USING btree ("created_at") WHERE attached_at is null;--> statement-breakpoint
+CREATE INDEX "media_id_cards" ON "media" USING btree ("owner_id") WHERE kind = 'idCard';--> statement-breakpoint
 CREATE INDEX "notifications_account_id_created_at_id_index" ON "notifications" USING btree ("account_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "notifications_unread" ON "notifications" USING btree ("account_id") WHERE read_at is null;--> statement-breakpoint
 CREATE INDEX "notifications_with_reason" ON "notifications" USING btree ("deal_id") WHERE reason is not null;--> statement-breakpoint

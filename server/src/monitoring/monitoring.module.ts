@@ -1,4 +1,11 @@
 import { Module } from '@nestjs/common';
+import { MediaModule } from '../media/media.module';
+import { StreamModule } from '../stream/stream.module';
+import { Gauges } from './gauges';
+import { Prometheus } from './prometheus.service';
 
-@Module({})
+@Module({
+  imports: [MediaModule, StreamModule],
+  providers: [Gauges, Prometheus],
+})
 export class MonitoringModule {}

@@ -9,7 +9,9 @@ import type { Letter } from '../mail/mailer';
 
 const en = {
   subject: (count: number) =>
-    `[Chulgo] ${count} new ${count === 1 ? 'request' : 'requests'} for your brands`,
+    `[Chulgo] ${count} new ${
+      count === 1 ? 'request' : 'requests'
+    } for your brands`,
   products: { lease: 'Lease', rental: 'Rental', instalment: 'Instalment' },
   closes: (time: string) => `Closes ${time} KST`,
   more: (count: number) => `And ${count} more.`,

@@ -1,4 +1,5 @@
 import { Module } from '@nestjs/common';
+import { Retention } from './retention.service';
 
-@Module({})
+@Module({ providers: [Retention] })
 export class RetentionModule {}

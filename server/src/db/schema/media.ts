@@ -26,6 +26,9 @@ export const media = pgTable(
     index('media_unattached')
       .on(table.createdAt)
       .where(sql`attached_at is null`),
+    index('media_id_cards')
+      .on(table.ownerId)
+      .where(sql`kind = 'idCard'`),
     allow('dealer', 'all', isCaller(table.ownerId)),
     allow('reviewer', 'select', sql`${table.kind} in ('idCard', 'profile')`),
     allow(
