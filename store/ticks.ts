@@ -13,7 +13,7 @@ export const tickSchema = z.object({
   type: z.enum(serviceTypes),
   done: z.boolean(),
 });
-export type Tick = z.infer<typeof tickSchema>;
+type Tick = z.infer<typeof tickSchema>;
 
 export const refusedTickSchema = tickSchema.extend({ failure: failureSchema });
 
