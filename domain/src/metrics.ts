@@ -17,6 +17,7 @@ const figuresSchema = z.object({
   avgResponseMin: z.number().nullable(),
   expectedRevenue: z.int(),
 });
+export type Figures = z.infer<typeof figuresSchema>;
 
 export const responseSpeeds = [
   'under10min',
@@ -24,6 +25,14 @@ export const responseSpeeds = [
   'under6hours',
   'later',
 ] as const;
+
+/** The minutes at which each speed gives way to the next. */
+export const responseSpeedLimits = [10, 60, 360];
+
+/** Rates are not capped, and only a zero divisor has none. */
+export function rateOf(count: number, outOf: number): number | null {
+  return outOf === 0 ? null : count / outOf;
+}
 
 function conversionBy<Key extends z.ZodType>(key: Key) {
   return z.array(

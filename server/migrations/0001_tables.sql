@@ -223,6 +223,14 @@ CREATE TABLE "webhooks" (
 );
 --> statement-breakpoint
 ALTER TABLE "webhooks" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "request_tallies" (
+	"brand" text NOT NULL,
+	"day_start" timestamp (3) with time zone NOT NULL,
+	"count" integer NOT NULL,
+	CONSTRAINT "request_tallies_brand_day_start_pk" PRIMARY KEY("brand","day_start")
+);
+--> statement-breakpoint
+ALTER TABLE "request_tallies" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
 CREATE TABLE "requests" (
 	"id" uuid PRIMARY KEY DEFAULT app.new_id() NOT NULL,
 	"partner_id" uuid NOT NULL,
@@ -328,6 +336,7 @@ CREATE POLICY "partner_select" ON "media" AS PERMISSIVE FOR SELECT TO "chulgo_pa
 CREATE POLICY "dealer_all" ON "notifications" AS PERMISSIVE FOR ALL TO "chulgo_dealer" USING ("notifications"."account_id" = (select app.caller_id()));--> statement-breakpoint
 CREATE POLICY "reviewer_all" ON "notifications" AS PERMISSIVE FOR ALL TO "chulgo_reviewer" USING ("notifications"."type" <> 'selection');--> statement-breakpoint
 CREATE POLICY "partner_all" ON "notifications" AS PERMISSIVE FOR ALL TO "chulgo_partner" USING (exists (select from "requests" where "requests"."id" = "notifications"."request_id" offset 0));--> statement-breakpoint
+CREATE POLICY "dealer_select" ON "request_tallies" AS PERMISSIVE FOR SELECT TO "chulgo_dealer" USING ((select current_setting('app.caller_standing', true)) = 'approved');--> statement-breakpoint
 CREATE POLICY "dealer_select" ON "requests" AS PERMISSIVE FOR SELECT TO "chulgo_dealer" USING ((select current_setting('app.caller_standing', true)) = 'approved');--> statement-breakpoint
 CREATE POLICY "reviewer_select" ON "requests" AS PERMISSIVE FOR SELECT TO "chulgo_reviewer" USING ("requests"."status" = 'selected');--> statement-breakpoint
 CREATE POLICY "partner_all" ON "requests" AS PERMISSIVE FOR ALL TO "chulgo_partner" USING ("requests"."partner_id" = (select app.caller_id()));

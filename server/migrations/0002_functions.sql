@@ -72,6 +72,24 @@ FOR EACH ROW EXECUTE FUNCTION app.after_bid_revision();
 CREATE TRIGGER revised AFTER UPDATE OF revision ON bids
 FOR EACH ROW WHEN (OLD.revision <> NEW.revision) EXECUTE FUNCTION app.after_bid_revision();
 
+CREATE FUNCTION app.kst_midnight(instant timestamptz) RETURNS timestamptz LANGUAGE sql IMMUTABLE
+RETURN date_bin('24 hours', instant, '2000-01-01 00:00+09');
+
+CREATE FUNCTION app.tally_request() RETURNS trigger
+LANGUAGE plpgsql SECURITY DEFINER SET search_path = '' AS $$
+BEGIN
+  UPDATE public.request_tallies SET count = count - 1
+  WHERE brand = OLD.brand AND day_start = app.kst_midnight(OLD.created_at);
+  IF TG_OP <> 'DELETE' THEN
+    INSERT INTO public.request_tallies AS tally VALUES (NEW.brand, app.kst_midnight(NEW.created_at), 1)
+    ON CONFLICT (brand, day_start) DO UPDATE SET count = tally.count + 1;
+  END IF;
+  RETURN NULL;
+END $$;
+
+CREATE TRIGGER tallied AFTER INSERT OR UPDATE OF brand, created_at OR DELETE ON requests
+FOR EACH ROW EXECUTE FUNCTION app.tally_request();
+
 CREATE FUNCTION app.refuse_change() RETURNS trigger LANGUAGE plpgsql AS $$
 BEGIN
   RAISE EXCEPTION '% is append-only', TG_TABLE_NAME;

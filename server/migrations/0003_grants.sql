@@ -3,7 +3,7 @@
 REVOKE EXECUTE ON ALL FUNCTIONS IN SCHEMA app FROM PUBLIC;
 GRANT EXECUTE ON FUNCTION app.caller_id, app.new_id, app.enqueue, app.queue_webhook
   TO chulgo_dealer, chulgo_reviewer, chulgo_partner;
-GRANT EXECUTE ON FUNCTION app.admit_bid TO chulgo_dealer;
+GRANT EXECUTE ON FUNCTION app.admit_bid, app.kst_midnight TO chulgo_dealer;
 GRANT EXECUTE ON FUNCTION app.hold_approved_dealer TO chulgo_partner;
 
 -- Accounts
@@ -28,6 +28,7 @@ GRANT SELECT (
 ) ON requests TO chulgo_dealer;
 GRANT SELECT (id, brand, model) ON requests TO chulgo_reviewer;
 GRANT SELECT, INSERT, UPDATE (status, selected_bid_id) ON requests TO chulgo_partner;
+GRANT SELECT ON request_tallies TO chulgo_dealer;
 
 -- Bids
 GRANT SELECT, INSERT, UPDATE (

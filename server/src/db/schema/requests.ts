@@ -3,6 +3,7 @@ import {
   index,
   integer,
   pgTable,
+  primaryKey,
   text,
   unique,
   uuid,
@@ -62,5 +63,19 @@ export const requests = pgTable(
     allow('dealer', 'select', callerIsApproved),
     allow('reviewer', 'select', sql`${table.status} = 'selected'`),
     allow('partner', 'all', isCaller(table.partnerId)),
+  ],
+);
+
+/** Requests for each brand and KST day, kept by a trigger, so that a dashboard need not count the whole market. */
+export const requestTallies = pgTable(
+  'request_tallies',
+  {
+    brand: text().notNull(),
+    dayStart: instant().notNull(),
+    count: integer().notNull(),
+  },
+  table => [
+    primaryKey({ columns: [table.brand, table.dayStart] }),
+    allow('dealer', 'select', callerIsApproved),
   ],
 );
