@@ -9,7 +9,7 @@ export default defineConfig({
       input: {
         main: 'src/main.ts',
         admin: 'src/admin.ts',
-        heicToJpeg: 'src/media/heicToJpeg.js',
+        shrink: 'src/media/shrink.js',
       },
       // A flat `dist` is as deep as `src`, so both find `../migrations`.
       output: { chunkFileNames: '[name]-[hash].js' },

@@ -1,16 +1,15 @@
-import { fileTypeFromBuffer } from 'file-type';
 import sharp, { type Metadata, type SharpOptions } from 'sharp';
 import { limits } from '@chulgo/domain';
 import { Refusal } from '../http/refusal';
-import { heicToJpeg } from './heic';
 
 export interface Photo {
   full: Buffer;
   thumb: Buffer;
 }
 
-const acceptedType = /^image\/(jpeg|a?png|webp|hei[cf](-sequence)?)$/;
-const signatureBytes = 4096;
+/** An image's bytes, or its file's path. */
+type Source = Buffer | string;
+
 const thumbSide = 480;
 
 // Some phones write JPEGs that decode well but draw a warning.
@@ -19,21 +18,15 @@ const reading: SharpOptions = { failOn: 'error', autoOrient: true };
 // No image is opened twice, so the cache would only hold memory.
 sharp.cache(false);
 
-function refuseDamaged(): never {
+export function refuseDamaged(): never {
   throw new Refusal('unsupported_image', {
     message: 'The image is damaged or incomplete',
   });
 }
 
-/** Reads the header alone. Other formats that sharp knows, such as SVG, never reach it. */
-export async function inspect(bytes: Buffer): Promise<Metadata> {
-  const type = await fileTypeFromBuffer(
-    bytes.subarray(0, signatureBytes),
-  ).catch(() => undefined);
-  if (!acceptedType.test(type?.mime ?? '')) {
-    throw new Refusal('unsupported_image');
-  }
-  const header = await sharp(bytes, { ...reading, limitInputPixels: false })
+/** Reads the header alone. */
+export async function inspect(source: Source): Promise<Metadata> {
+  const header = await sharp(source, { ...reading, limitInputPixels: false })
     .metadata()
     .catch(refuseDamaged);
   if (header.width * header.height > limits.imagePixels) {
@@ -45,8 +38,8 @@ export async function inspect(bytes: Buffer): Promise<Metadata> {
 }
 
 /** sharp converts to sRGB and drops all metadata, unless it is told not to. */
-function jpegWithin(side: number, bytes: Buffer): Promise<Buffer> {
-  return sharp(bytes, reading)
+function jpegWithin(side: number, source: Source): Promise<Buffer> {
+  return sharp(source, reading)
     .flatten({ background: 'white' })
     .resize(side, side, { fit: 'inside', withoutEnlargement: true })
     .jpeg({ quality: 85 })
@@ -54,13 +47,7 @@ function jpegWithin(side: number, bytes: Buffer): Promise<Buffer> {
     .toBuffer();
 }
 
-export async function convert(bytes: Buffer, header: Metadata): Promise<Photo> {
-  const readable =
-    header.format === 'heif'
-      ? await heicToJpeg(bytes, header.icc).catch(refuseDamaged)
-      : bytes;
-  const full = await jpegWithin(limits.imageSide, readable).catch(
-    refuseDamaged,
-  );
+export async function convert(source: Source): Promise<Photo> {
+  const full = await jpegWithin(limits.imageSide, source).catch(refuseDamaged);
   return { full, thumb: await jpegWithin(thumbSide, full) };
 }

@@ -1,14 +1,37 @@
+import { createReadStream } from 'node:fs';
+import { buffer } from 'node:stream/consumers';
 import { Injectable } from '@nestjs/common';
+import { fileTypeFromBuffer } from 'file-type';
 import PQueue from 'p-queue';
+import type { Metadata } from 'sharp';
 import { limits } from '@chulgo/domain';
 import { Refusal } from '../http/refusal';
 import { convert, inspect, type Photo } from './convert';
+import { shrinkApart } from './shrinkApart';
 import type { Upload } from './upload';
 
+const acceptedType = /^image\/(jpeg|a?png|webp|hei[cf](-sequence)?)$/;
+
+/** Other formats that sharp knows, such as SVG, must never reach it. */
+async function checkSignature(path: string): Promise<void> {
+  const start = await buffer(createReadStream(path, { end: 4095 }));
+  const type = await fileTypeFromBuffer(start).catch(() => undefined);
+  if (!acceptedType.test(type?.mime ?? '')) {
+    throw new Refusal('unsupported_image');
+  }
+}
+
+/** A plain JPEG of any size is read a few lines at a time. Other kinds may be held whole. */
+function isHeavy({ format, isProgressive, width, height }: Metadata): boolean {
+  const streams = format === 'jpeg' && !isProgressive;
+  return (
+    format === 'heif' || (!streams && width * height > limits.imageSide ** 2)
+  );
+}
+
 /**
- * Converts a few photos at a time. What the app has scaled down goes in the
- * light lane. A camera's original can take hundreds of megabytes, so those go
- * one by one, and hold up only each other.
+ * Converts a few photos at a time. A heavy one can take seconds and hundreds
+ * of megabytes, so those go one by one, and hold up only each other.
  */
 @Injectable()
 export class Converter {
@@ -20,26 +43,28 @@ export class Converter {
   }
 
   async convert(upload: Upload): Promise<Photo> {
-    const header = await this.inTurn(this.light, upload, inspect);
-    const isHeavy =
-      header.format === 'heif' ||
-      header.width * header.height > limits.imageSide ** 2;
-    return this.inTurn(isHeavy ? this.heavy : this.light, upload, bytes =>
-      convert(bytes, header),
-    );
+    const { path } = upload;
+    await checkSignature(path);
+    const header = await inspect(path);
+    return isHeavy(header)
+      ? this.inTurn(this.heavy, upload, () =>
+          shrinkApart(path, header).then(convert),
+        )
+      : this.inTurn(this.light, upload, () => convert(path));
   }
 
-  private inTurn<Result>(
+  private inTurn(
     lane: PQueue,
-    upload: Upload,
-    work: (bytes: Buffer) => Promise<Result>,
-  ): Promise<Result> {
+    { isGivenUp }: Upload,
+    work: () => Promise<Photo>,
+  ): Promise<Photo> {
+    const busy = new Refusal('unavailable', {
+      message: 'Too many photos are waiting. Try again shortly',
+      retryAfterSeconds: 10,
+    });
     if (lane.size >= limits.waitingUploads) {
-      throw new Refusal('unavailable', {
-        message: 'Too many photos are waiting. Try again shortly',
-        retryAfterSeconds: 10,
-      });
+      throw busy;
     }
-    return lane.add(async () => work(await upload.read()));
+    return lane.add(() => (isGivenUp() ? Promise.reject(busy) : work()));
   }
 }

@@ -3,6 +3,7 @@ import type { IncomingMessage } from 'node:http';
 import { Injectable, type OnModuleInit } from '@nestjs/common';
 import { eq } from 'drizzle-orm';
 import {
+  hourMs,
   mediaPath,
   type PhotoQuery,
   type Uploaded,
@@ -20,7 +21,7 @@ import { Log } from '../log';
 import { Converter } from './converter';
 import { erasePhotoFilesJob } from './eraseMedia';
 import { PhotoFiles } from './photoFiles';
-import { withUpload } from './upload';
+import { removeStrandedUploads, withUpload } from './upload';
 import { eraseGivenUpUploads, hasRoom, noRoom } from './uploadRoom';
 
 const selectMedia = (tx: Transaction, id: string) =>
@@ -38,6 +39,7 @@ export class MediaService implements OnModuleInit {
 
   onModuleInit(): void {
     this.jobs.handle(erasePhotoFilesJob, place => this.files.remove(place));
+    this.jobs.repeat('strandedUploads', hourMs, removeStrandedUploads);
   }
 
   async upload(

@@ -1,17 +1,28 @@
 import { randomUUID } from 'node:crypto';
-import { open, unlink, writeFile, type FileHandle } from 'node:fs/promises';
+import {
+  open,
+  readdir,
+  rm,
+  stat,
+  writeFile,
+  type FileHandle,
+} from 'node:fs/promises';
 import type { IncomingMessage } from 'node:http';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { finished } from 'node:stream';
 import { Busboy } from '@fastify/busboy';
-import { limits } from '@chulgo/domain';
+import { hourMs, limits } from '@chulgo/domain';
 import { invalid, Refusal } from '../http/refusal';
 
 /** A received file. It waits on disk, so a queue of them takes no memory. */
 export interface Upload {
-  read(): Promise<Buffer>;
+  path: string;
+  /** Whether its sender has hung up. */
+  isGivenUp(): boolean;
 }
+
+const namePrefix = 'chulgo-upload-';
 
 const tooLarge = () =>
   new Refusal('too_large', {
@@ -72,22 +83,27 @@ export async function withUpload<Result>(
   use: (upload: Upload) => Promise<Result>,
 ): Promise<Result> {
   const { socket } = request;
-  const path = join(tmpdir(), `chulgo-upload-${randomUUID()}`);
-  const file = await open(path, 'wx+', 0o600);
-  const read = async () => {
-    if (socket.destroyed) {
-      // The client has given up, so its turn goes to the next.
-      throw brokenForm();
-    }
-    const { size } = await file.stat();
-    return (await file.read(Buffer.alloc(size), 0, size, 0)).buffer;
-  };
+  const path = join(tmpdir(), namePrefix + randomUUID());
+  const file = await open(path, 'wx', 0o600);
   try {
-    // With no name, the original vanishes even if the server is killed.
-    await unlink(path);
-    await copyFilePart(request, file);
-    return await use({ read });
+    await copyFilePart(request, file).finally(() => file.close());
+    return await use({ path, isGivenUp: () => socket.destroyed });
   } finally {
-    await file.close();
+    await rm(path, { force: true });
   }
+}
+
+/** A killed server leaves its waiting originals behind. */
+export async function removeStrandedUploads(): Promise<void> {
+  const paths = (await readdir(tmpdir()))
+    .filter(name => name.startsWith(namePrefix))
+    .map(name => join(tmpdir(), name));
+  // One may vanish meanwhile, or belong to another user's server.
+  await Promise.allSettled(
+    paths.map(async path => {
+      if ((await stat(path)).mtimeMs < Date.now() - hourMs) {
+        await rm(path);
+      }
+    }),
+  );
 }
