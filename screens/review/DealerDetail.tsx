@@ -70,6 +70,8 @@ export function DealerDetail({
     >
       <PagedList
         query={{ ...history, refetch }}
+        // Often it holds no control, and a keyboard must still scroll it.
+        tabIndex={0}
         ListHeaderComponent={<Summary file={file} />}
         renderItem={({ item }) => <HistoryRow entry={item} />}
         empty={<Text color="muted">{t('review.history.empty')}</Text>}

@@ -40,4 +40,4 @@ export function IdCard({
   );
 }
 
-const styles = StyleSheet.create({ photo: { aspectRatio: 1.5 } });
+const styles = StyleSheet.create({ photo: { aspectRatio: 4 / 3 } });

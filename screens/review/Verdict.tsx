@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -12,6 +12,8 @@ import { DecisionButton } from './DecisionButton';
 export function Verdict({ file }: { file: DealerFile }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  // False while the screen slides away after the reviewer's own decision.
+  const isFocused = useIsFocused();
   const [readRevision, setReadRevision] = useState(file.revision);
   const photo = usePhotoQuery(
     { path: file.idCardPath ?? '' },
@@ -27,7 +29,7 @@ export function Verdict({ file }: { file: DealerFile }) {
   };
   return (
     <>
-      {isDecided && <Banner message={t('review.decided')} />}
+      {isDecided && isFocused && <Banner message={t('review.decided')} />}
       {isChanged && (
         <Banner
           tone="warning"

@@ -19,6 +19,7 @@ import { isAnyOf } from '../db/select';
 import type { Transaction } from '../db/transaction';
 import { found, Refusal } from '../http/refusal';
 import { eraseMedia } from '../media/eraseMedia';
+import { eraseCustomerData } from '../retention/eraseCustomerData';
 import { hasId } from './accountView';
 import { markIfSuspended } from './suspensionMarks';
 
@@ -93,6 +94,7 @@ export async function eraseAccount(tx: Transaction, id: string): Promise<void> {
   }
   await withdrawOpenBids(tx, id);
   await markIfSuspended(tx, id);
+  await eraseCustomerData(tx, eq(deals.dealerId, id));
   await eraseMedia(tx, eq(media.ownerId, id));
   await Promise.all([
     endSessions(tx, id),
