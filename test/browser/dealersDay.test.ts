@@ -127,7 +127,7 @@ test('offline in Los Angeles, Today shows from the cache and turns over at KST m
   });
   await expect
     .poll(async () => JSON.stringify(await phone.stored()))
-    .toContain('Staria');
+    .toContain('followUpDate');
   await phone.set({ offline: true });
   await phone.page.clock.install({
     time: kstMidnight(inDays(1)) - 2 * minuteMs,
