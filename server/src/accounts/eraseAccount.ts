@@ -12,6 +12,7 @@ import {
   media,
   notifications,
   passwords,
+  requestDigests,
   requests,
   templates,
 } from '../db/schema';
@@ -48,6 +49,7 @@ const ownTables = [
   knownNetworks,
   notifications,
   passwords,
+  requestDigests,
 ];
 
 /** Also past the deadline: a bid whose dealer has gone can no longer be chosen. */

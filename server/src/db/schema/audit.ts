@@ -24,6 +24,7 @@ export const auditLog = pgTable(
         'addPartner',
         'rotateKey',
         'revokeKey',
+        'setWebhook',
       ],
     }).notNull(),
     /** The account, deal or partner that was acted on. */
