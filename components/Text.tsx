@@ -36,7 +36,7 @@ const korean = StyleSheet.create({
 
 const hangul = /[\u1100-\u11FF\u3130-\u318F\uAC00-\uD7A3]/;
 
-export type TextVariant = keyof typeof variants;
+type TextVariant = keyof typeof variants;
 
 interface Props extends TextProps {
   variant?: TextVariant;
