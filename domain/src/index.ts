@@ -21,6 +21,7 @@ export * from './partner';
 export * from './periods';
 export * from './quote';
 export * from './quoteChecks';
+export * from './reconnect';
 export * from './regions';
 export * from './request';
 export * from './review';
