@@ -129,10 +129,13 @@ test('offline in Los Angeles, Today shows from the cache and turns over at KST m
     .poll(async () => JSON.stringify(await phone.stored()))
     .toContain('followUpDate');
   await phone.set({ offline: true });
+  // With the app closed: a fake clock also moves the monotonic one, as no phone can.
+  const app = phone.page.url();
+  await phone.page.goto('about:blank');
   await phone.page.clock.install({
     time: kstMidnight(inDays(1)) - 2 * minuteMs,
   });
-  await phone.restart();
+  await phone.launch(app);
 
   await phone.tap('Customers, 1 waiting');
   await phone.tap('Today (1)');
