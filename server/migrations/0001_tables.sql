@@ -297,6 +297,7 @@ CREATE INDEX "known_networks_account_id_index" ON "known_networks" USING btree (
 CREATE INDEX "sessions_account_id_index" ON "sessions" USING btree ("account_id");--> statement-breakpoint
 CREATE INDEX "deals_dealer_id_created_at_id_index" ON "deals" USING btree ("dealer_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "deals_dealer_id_stage_stage_changed_at_index" ON "deals" USING btree ("dealer_id","stage","stage_changed_at");--> statement-breakpoint
+CREATE INDEX "deals_to_erase" ON "deals" USING btree ("stage_changed_at") WHERE stage in ('delivered', 'cancelled') and customer_name is not null;--> statement-breakpoint
 CREATE INDEX "timeline_entries_deal_id_created_at_index" ON "timeline_entries" USING btree ("deal_id","created_at");--> statement-breakpoint
 CREATE INDEX "media_owner_id_attached_at_index" ON "media" USING btree ("owner_id","attached_at");--> statement-breakpoint
 CREATE INDEX "media_deal_id_index" ON "media" USING btree ("deal_id");--> statement-breakpoint

@@ -55,6 +55,11 @@ export const deals = pgTable(
   table => [
     index().on(table.dealerId, table.createdAt, table.id),
     index().on(table.dealerId, table.stage, table.stageChangedAt),
+    index('deals_to_erase')
+      .on(table.stageChangedAt)
+      .where(
+        sql`stage in ('delivered', 'cancelled') and customer_name is not null`,
+      ),
     allow('dealer', 'all', isApprovedCaller(table.dealerId)),
     allow('reviewer', 'all', sql`true`),
     allow('partner', 'all', pointsToVisible(table.requestId, requests.id)),
