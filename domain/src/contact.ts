@@ -3,11 +3,13 @@ import { because } from './fieldCodes';
 import { limits } from './limits';
 import { plainForm } from './text';
 
-/** Reads an address as mail apps copy it: `mailto:a@b.kr`, or `Kim <a@b.kr>`. */
+/** Reads an address as mail apps copy it: `mailto:a@b.kr`, or `Kim <a@b.kr>;`. */
 function bareAddress(typed: string): string {
-  const plain = plainForm(typed).toLowerCase();
-  const bracketed = /^[^<>]*<([^<>]+)>$/.exec(plain)?.[1];
-  return (bracketed ?? plain).replace(/^mailto:/, '').trim();
+  const plain = plainForm(typed).toLowerCase().replace(/[,;]$/, '');
+  const [, name = '', bracketed = plain] =
+    /^([^<>]*)<([^<>]+)>$/.exec(plain) ?? [];
+  const namesAnother = name.includes('@') && /[,;]/.test(name);
+  return (namesAnother ? plain : bracketed).replace(/^mailto:/, '').trim();
 }
 
 export const emailSchema = z
@@ -28,9 +30,11 @@ const koreanNumbers = [
 ];
 
 function nationalDigits(typed: string): string {
-  return plainForm(typed)
-    .replace(/^tel:/i, '')
+  // The vowel ㅡ is the nearest thing to a dash on a Hangul keypad.
+  return plainForm(typed.replace(/ㅡ/g, '-'))
+    .replace(/^tel[:.]/i, '')
     .replace(/[\s()./·\u2010-\u2015\u2212-]/g, '')
+    .replace(/^(?:\+|00)?82(?=1\d{7}$)/, '')
     .replace(/^(?:\+|00)?820?/, '0');
 }
 

@@ -82,11 +82,10 @@ export default {
     totalCost: 'Total cost',
     impliedRate: 'Implied yearly rate',
     basis:
-      'Estimates on {{price}}, before tax and fees. Only you see the rate.',
+      'The total cost and rate are estimates on {{price}}, before tax and fees. Only you see the rate.',
     rentalBasis:
       'A rental’s payment includes insurance and tax, so it implies no rate.',
-    noRate:
-      'No rate from 0 to 100% gives this payment. Check the amounts above.',
+    noRate: 'Check the amounts',
   },
   calculator: {
     title: 'Payment calculator',

@@ -17,6 +17,7 @@ import { useFormat } from '../../i18n/useFormat';
 import { layout } from '../../styles';
 import { spacing } from '../../theme';
 import { ArrivalNotice } from './ArrivalNotice';
+import { Calculator } from './Calculator';
 import { DraftNotice } from './DraftNotice';
 import { Figures } from './Figures';
 import { QuickFill } from './QuickFill';
@@ -48,7 +49,11 @@ function Form({ request, gone }: { request: RequestDetail; gone: boolean }) {
   const { t } = useTranslation();
   const format = useFormat();
   const navigation = useNavigation();
-  const closure = useClosure(request, gone);
+  const [refusedAsLate, setRefusedAsLate] = useState(false);
+  const closure = useClosure(
+    refusedAsLate ? { ...request, status: 'closed' } : request,
+    gone,
+  );
   const editable = closure === null;
   const { form, restored, discardDraft, markSent } = useBidForm(
     request,
@@ -92,12 +97,14 @@ function Form({ request, gone }: { request: RequestDetail; gone: boolean }) {
         }
         footer={
           <>
+            {editable && <Figures request={request} />}
             <ArrivalNotice bid={request.myBid} />
             <SendBid
               request={request}
               closure={closure}
               title={t(`bids.form.${mode}.send`)}
               onSent={finish}
+              onLate={() => setRefusedAsLate(true)}
             />
           </>
         }
@@ -110,7 +117,7 @@ function Form({ request, gone }: { request: RequestDetail; gone: boolean }) {
             request={request}
             editable={editable}
           />
-          <Figures request={request} editable={editable} />
+          {editable && <Calculator request={request} />}
           <OfferFields editable={editable} />
           <SaveAsTemplate request={request} />
         </View>

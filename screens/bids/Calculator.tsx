@@ -2,7 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useState } from 'react';
 import { useForm, useWatch, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import * as z from 'zod';
 import {
   calculatePayment,
@@ -14,6 +14,7 @@ import {
   type Pricing,
 } from '@chulgo/domain';
 import { Button } from '../../components/Button';
+import { Card } from '../../components/Card';
 import { Icon } from '../../components/Icon';
 import { MoneyField } from '../../components/MoneyField';
 import { Row } from '../../components/Row';
@@ -22,6 +23,7 @@ import { TextField } from '../../components/TextField';
 import { Touchable } from '../../components/Touchable';
 import { useFormat } from '../../i18n/useFormat';
 import { layout } from '../../styles';
+import { spacing } from '../../theme';
 import { useBidFields, useFinancing } from './bidValues';
 
 const assumptionsSchema = z.object({
@@ -44,7 +46,7 @@ export function Calculator({ request }: { request: Pricing }) {
     },
   });
   return (
-    <View>
+    <Card style={styles.card}>
       <Touchable
         aria-expanded={open}
         onPress={() => setOpen(!open)}
@@ -60,8 +62,13 @@ export function Calculator({ request }: { request: Pricing }) {
           color="muted"
         />
       </Touchable>
+      <Text variant="caption" color="muted">
+        {request.productType === 'rental'
+          ? t('bids.figures.rentalBasis')
+          : t('bids.figures.basis', { price: format.won(request.priceMax) })}
+      </Text>
       {open && (
-        <View style={layout.stack}>
+        <View style={[layout.stack, styles.fields]}>
           <TextField
             control={control}
             name="ratePct"
@@ -87,7 +94,7 @@ export function Calculator({ request }: { request: Pricing }) {
           />
         </View>
       )}
-    </View>
+    </Card>
   );
 }
 
@@ -164,3 +171,8 @@ function Result({ control, request, onUsed }: ResultProps) {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  card: { gap: 0, paddingTop: spacing.xs },
+  fields: { marginTop: spacing.lg },
+});

@@ -2,68 +2,56 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { quoteFigures, type Pricing } from '@chulgo/domain';
-import { Card } from '../../components/Card';
-import { Row } from '../../components/Row';
 import { Text } from '../../components/Text';
 import { useFormat } from '../../i18n/useFormat';
 import { layout } from '../../styles';
-import { spacing } from '../../theme';
 import { useBidFields, useFinancing } from './bidValues';
-import { Calculator } from './Calculator';
 import { termsSchema } from './terms/values';
 
-/** What the typed payment comes to, and the calculator that works the other way round. */
-export function Figures({
-  request,
-  editable,
-}: {
-  request: Pricing;
-  editable: boolean;
-}) {
-  return (
-    <Card style={styles.card}>
-      <Meaning request={request} />
-      {editable && <Calculator request={request} />}
-    </Card>
-  );
-}
+// The figures share the room above the keyboard with the field being typed in.
+const modestScale = { maxFontSizeMultiplier: 1.3 };
 
-function Meaning({ request }: { request: Pricing }) {
+/** What the payment comes to, as it is typed. */
+export function Figures({ request }: { request: Pricing }) {
   const { t } = useTranslation();
   const { won, percent } = useFormat();
   const { control } = useBidFields();
   const financing = useFinancing(request);
   const typed = useWatch({ control, name: 'monthlyPayment' });
   const monthlyPayment = termsSchema.shape.monthlyPayment.safeParse(typed).data;
-  const figures =
-    financing && monthlyPayment
-      ? quoteFigures({ ...financing, monthlyPayment }, request)
-      : undefined;
-  const rate = figures?.impliedRatePct;
-  const isRental = request.productType === 'rental';
-  const noRateFits = !isRental && rate === null;
-  const basis = isRental ? 'rentalBasis' : 'basis';
+  if (!financing || !monthlyPayment) {
+    return null;
+  }
+  const { totalCost, impliedRatePct: rate } = quoteFigures(
+    { ...financing, monthlyPayment },
+    request,
+  );
   return (
-    <View style={layout.tight}>
-      <Row
-        figure
-        label={t('bids.figures.totalCost')}
-        value={figures ? won(figures.totalCost) : '—'}
-      />
-      {!isRental && (
-        <Row
-          figure
-          label={t('bids.figures.impliedRate')}
-          value={typeof rate === 'number' ? percent(rate) : '—'}
-        />
+    <View style={layout.spread}>
+      <View accessible>
+        <Text variant="caption" color="muted" {...modestScale}>
+          {t('bids.figures.totalCost')}
+        </Text>
+        <Text variant="figure" {...modestScale}>
+          {won(totalCost)}
+        </Text>
+      </View>
+      {request.productType !== 'rental' && (
+        <View accessible style={styles.rate}>
+          <Text variant="caption" color="muted" {...modestScale}>
+            {t('bids.figures.impliedRate')}
+          </Text>
+          <Text
+            variant="figure"
+            color={rate === null ? 'warning' : 'text'}
+            {...modestScale}
+          >
+            {rate === null ? t('bids.figures.noRate') : percent(rate)}
+          </Text>
+        </View>
       )}
-      <Text variant="caption" color={noRateFits ? 'warning' : 'muted'}>
-        {noRateFits
-          ? t('bids.figures.noRate')
-          : t(`bids.figures.${basis}`, { price: won(request.priceMax) })}
-      </Text>
     </View>
   );
 }
 
-const styles = StyleSheet.create({ card: { paddingVertical: spacing.md } });
+const styles = StyleSheet.create({ rate: { alignItems: 'flex-end' } });

@@ -5,8 +5,13 @@ import { Text } from '../../components/Text';
 import { layout } from '../../styles';
 import { radius, spacing } from '../../theme';
 
+interface Props extends Action {
+  note: string;
+  disabled?: boolean;
+}
+
 /** Says where the form's values came from, beside the way to take them back. */
-export function FormNote({ note, ...action }: Action & { note: string }) {
+export function FormNote({ note, ...action }: Props) {
   const styles = useStyles();
   return (
     <View role="status" style={[layout.row, styles.note]}>

@@ -1,4 +1,4 @@
-import { useEffect, useRef, useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, Keyboard, StyleSheet } from 'react-native';
 import type { QuoteRequest } from '@chulgo/domain';
@@ -22,19 +22,24 @@ export function QuickFill({ request }: { request: QuoteRequest }) {
   const lastBid = usePreviousBidQuery(request.id).data?.bid;
   const { templates, query } = useAllTemplates();
   const [picking, setPicking] = useState(false);
-  const [undo, setUndo] = useState<{ name: string; values: BidValues }>();
-  const earlier = useRef<Source>(undefined);
+  const [loaded, setLoaded] = useState<Source>();
+  const [undo, setUndo] = useState<{ values: BidValues; loaded?: Source }>();
 
-  // Undoing after further typing would lose that typing.
-  useEffect(
-    () =>
+  // Undoing after a further change would lose that change.
+  useEffect(() => {
+    const filled = JSON.stringify(getValues());
+    return (
       undo &&
       subscribe({
         formState: { values: true },
-        callback: ({ type }) => type === 'change' && setUndo(undefined),
-      }),
-    [subscribe, undo],
-  );
+        callback() {
+          if (JSON.stringify(getValues()) !== filled) {
+            setUndo(undefined);
+          }
+        },
+      })
+    );
+  }, [getValues, subscribe, undo]);
 
   const nameOf = (source: Source) =>
     'name' in source
@@ -54,10 +59,18 @@ export function QuickFill({ request }: { request: QuoteRequest }) {
   function load(source: Source) {
     const values = bidValuesSchema.parse(getValues());
     Keyboard.dismiss();
-    show(filledFrom(source, values, request, earlier.current));
-    earlier.current = source;
+    show(filledFrom(source, values, request, loaded));
+    setUndo({ values, loaded });
+    setLoaded(source);
     setPicking(false);
-    setUndo({ name: nameOf(source), values: undo?.values ?? values });
+  }
+
+  function takeBack() {
+    if (undo) {
+      show(undo.values);
+      setLoaded(undo.loaded);
+      setUndo(undefined);
+    }
   }
 
   const fitting = (templates ?? []).filter(
@@ -84,14 +97,12 @@ export function QuickFill({ request }: { request: QuoteRequest }) {
         style={styles.strip}
         contentContainerStyle={[layout.row, layout.gutter]}
       />
-      {undo && (
+      {loaded && (
         <FormNote
-          note={t('bids.form.filledFrom', { name: undo.name })}
+          note={t('bids.form.filledFrom', { name: nameOf(loaded) })}
           title={t('bids.form.undo')}
-          onPress={() => {
-            show(undo.values);
-            setUndo(undefined);
-          }}
+          disabled={!undo}
+          onPress={takeBack}
         />
       )}
       {picking && (

@@ -1,8 +1,14 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
-import { bidInputSchema, bidTermsOf, type RequestDetail } from '@chulgo/domain';
+import {
+  bidInputSchema,
+  bidTermsOf,
+  type BidInput,
+  type RequestDetail,
+} from '@chulgo/domain';
 import { useSendBidMutation } from '../../api/bids';
+import { failureIn } from '../../api/failure';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { SubmitButton } from '../../components/SubmitButton';
@@ -19,13 +25,15 @@ interface Props {
   closure: Closure | null;
   title: string;
   onSent(): void;
+  /** The server's clock is the judge, whatever the countdown says. */
+  onLate(): void;
 }
 
 const keyOf = (doubt: Doubt) => JSON.stringify(doubt);
 const sentFields = bidInputSchema.strip();
 
 /** The form's main action. It asks about each doubtful figure once, however often the bid is sent. */
-export function SendBid({ request, closure, title, onSent }: Props) {
+export function SendBid({ request, closure, title, onSent, onLate }: Props) {
   const { t } = useTranslation();
   const form = useBidFields();
   const offline = useAppSelector(selectOffline);
@@ -40,6 +48,15 @@ export function SendBid({ request, closure, title, onSent }: Props) {
       ),
   );
 
+  async function send(bid: BidInput) {
+    const call = sendBid({ requestId: request.id, bid });
+    if (failureIn(await call)?.code === 'deadline_passed') {
+      onLate();
+    }
+    await call.unwrap();
+    onSent();
+  }
+
   const submit = useSubmit(
     form,
     async checked => {
@@ -52,8 +69,7 @@ export function SendBid({ request, closure, title, onSent }: Props) {
       ).filter(doubt => !settled.has(keyOf(doubt)));
       setDoubts(unsettled);
       if (unsettled.length === 0) {
-        await sendBid({ requestId: request.id, bid }).unwrap();
-        onSent();
+        await send(bid);
       }
     },
     { offline: t('bids.form.noAnswer') },

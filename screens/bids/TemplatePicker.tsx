@@ -32,11 +32,7 @@ export function TemplatePicker({ templates, query, onPick, onClose }: Props) {
       onCancel={onClose}
     >
       {templates?.map(template => (
-        <Card
-          key={template.id}
-          label={template.name}
-          onPress={() => onPick(template)}
-        >
+        <Card key={template.id} onPress={() => onPick(template)}>
           <TemplateSummary template={template} />
         </Card>
       )) ?? <QueryState query={query} cards={1} />}
