@@ -8,7 +8,7 @@ import type { Database } from '../db/database';
 import { partners, webhooks } from '../db/schema';
 import type { Transaction } from '../db/transaction';
 import { OperatorError } from '../operatorError';
-import { addPartner } from '../partner/addPartner';
+import { addPartner, newWebhookSecret } from '../partner/addPartner';
 import { hasFailed, replayWebhooks } from '../webhooks/outbox';
 import { action, print } from './action';
 
@@ -47,7 +47,7 @@ async function assertExists(tx: Transaction, id?: string): Promise<void> {
 function change(
   db: Database,
   id: string,
-  audited: 'rotateKey' | 'revokeKey',
+  audited: 'rotateKey' | 'revokeKey' | 'setWebhook',
   columns: Partial<typeof partners.$inferInsert>,
 ) {
   return db.system(async tx => {
@@ -106,6 +106,25 @@ export function addPartnerCommands(program: Command): void {
     .action(
       action(byId, (db, { id }) =>
         change(db, id, 'revokeKey', { keyHash: null }),
+      ),
+    );
+
+  program
+    .command('set-webhook')
+    .description("set a partner's endpoint, and print a new secret once")
+    .requiredOption(...idOption)
+    .requiredOption(...webhookOption)
+    .action(
+      action(
+        byId.extend({ webhook: webhookSchema }),
+        async (db, { id, webhook }) => {
+          const webhookSecret = newWebhookSecret();
+          await change(db, id, 'setWebhook', {
+            webhookUrl: webhook,
+            webhookSecret,
+          });
+          print({ webhookSecret });
+        },
       ),
     );
 

@@ -15,6 +15,9 @@ const thumbSide = 480;
 // Some phones write JPEGs that decode well but draw a warning.
 const reading: SharpOptions = { failOn: 'error', autoOrient: true };
 
+// Optimised coding saves little, and holds the whole image in memory.
+const writing = { quality: 85, optimiseCoding: false };
+
 // No image is opened twice, so the cache would only hold memory.
 sharp.cache(false);
 
@@ -42,7 +45,7 @@ function jpegWithin(side: number, source: Source): Promise<Buffer> {
   return sharp(source, reading)
     .flatten({ background: 'white' })
     .resize(side, side, { fit: 'inside', withoutEnlargement: true })
-    .jpeg({ quality: 85 })
+    .jpeg(writing)
     .timeout({ seconds: 60 })
     .toBuffer();
 }

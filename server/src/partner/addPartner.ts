@@ -5,6 +5,10 @@ import { partners } from '../db/schema';
 import { only } from '../db/select';
 import type { Transaction } from '../db/transaction';
 
+export function newWebhookSecret(): string {
+  return `whsec_${randomBytes(32).toString('base64')}`;
+}
+
 /** The key is given once: only its hash is kept. */
 export async function addPartner(
   tx: Transaction,
@@ -12,7 +16,7 @@ export async function addPartner(
   webhookUrl?: string,
 ) {
   const key = newToken('partner');
-  const webhookSecret = `whsec_${randomBytes(32).toString('base64')}`;
+  const webhookSecret = newWebhookSecret();
   const { id } = only(
     await tx
       .insert(partners)

@@ -1,5 +1,6 @@
 import { Injectable, type OnModuleInit } from '@nestjs/common';
 import { sql } from 'drizzle-orm';
+import PQueue from 'p-queue';
 import { minuteMs } from '@chulgo/domain';
 import { now } from '../db/clock';
 import { Database } from '../db/database';
@@ -21,9 +22,11 @@ export class Retention implements OnModuleInit {
   ) {}
 
   onModuleInit(): void {
+    // In turn, so that erasing takes one connection from the calls.
+    const turns = new PQueue({ concurrency: 1 });
     for (const [name, erasure] of Object.entries(erasures)) {
       this.jobs.repeat(`erase ${name}`, 5 * minuteMs, () =>
-        this.sweep(erasure),
+        turns.add(() => this.sweep(erasure)),
       );
     }
   }
