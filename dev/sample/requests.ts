@@ -63,7 +63,7 @@ export function sampleRequest(
   };
 }
 
-/** The block 010-0xxx is not handed out, so a tap on Call rings no one. */
+/** In the block 010-0xxx, which ordinary subscribers are not given. */
 export const samplePhone = () =>
   `0100${Math.floor(between(1_000_000, 10_000_000))}`;
 

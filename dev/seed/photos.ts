@@ -5,7 +5,7 @@ import sharp from 'sharp';
 import type { MediaKind } from '@chulgo/domain';
 import { Database } from '../../server/src/db/database';
 import { media } from '../../server/src/db/schema';
-import { convert, inspect } from '../../server/src/media/convert';
+import { convert } from '../../server/src/media/convert';
 import { PhotoFiles } from '../../server/src/media/photoFiles';
 import type { RunningServer } from '../../server/src/server';
 import { iso } from './rows';
@@ -41,7 +41,7 @@ export async function writeDrawnPhotos({ app }: Pick<RunningServer, 'app'>) {
       new URL(`../photos/${drawing}.svg`, import.meta.url),
     );
     const png = await sharp(svg).png().toBuffer();
-    const photo = await convert(png, await inspect(png));
+    const photo = await convert(png);
     const rows = await app.get(Database).system(tx =>
       tx
         .select()

@@ -1,9 +1,10 @@
-import { randomName, randomPassword } from './samples';
+import { newAddress } from './applicants';
+import { randomPassword } from './samples';
 
 /** Takes a new install through Sign up and ID Upload. */
 export async function signUpAndApply(phone, name) {
   const account = {
-    email: `${randomName('user')}@example.com`,
+    email: newAddress(),
     password: randomPassword(),
   };
   await phone.tap('Sign up');
