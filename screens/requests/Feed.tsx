@@ -1,5 +1,12 @@
 import { useScrollToTop } from '@react-navigation/native';
-import { memo, useCallback, useEffect, useRef, useState } from 'react';
+import {
+  memo,
+  useCallback,
+  useDeferredValue,
+  useEffect,
+  useRef,
+  useState,
+} from 'react';
 import {
   FlatList,
   type ListRenderItem,
@@ -38,9 +45,16 @@ function useLoadMore() {
   return () => setWanted(true);
 }
 
+/** New cards are drawn in the background, so a chip or a keystroke is answered first. */
+function useRows() {
+  const latest = useAppSelector(selectFeedRows);
+  const deferred = useDeferredValue(latest);
+  return deferred.length > 0 ? deferred : latest;
+}
+
 export const Feed = memo(() => {
   const dispatch = useAppDispatch();
-  const rows = useAppSelector(selectFeedRows);
+  const rows = useRows();
   const filter = useAppSelector(selectFilter);
   const scrolled = useAppSelector(({ feed }) => feed.scrolled);
   const refreshControl = usePullToRefresh(() => dispatch(loadFeed('refresh')));
