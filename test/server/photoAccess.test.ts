@@ -1,5 +1,9 @@
 import { randomUUID } from 'node:crypto';
-import { expect, test } from 'vitest';
+import { mkdtemp, readdir, rename, rm } from 'node:fs/promises';
+import { request } from 'node:http';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { expect, onTestFinished, test, vi } from 'vitest';
 import { limits } from '@chulgo/domain';
 import { ok, outcome } from '../support/client';
 import { advanceDeal } from '../support/deals';
@@ -114,4 +118,37 @@ test('unattached uploads are limited, and old ones give way to new', async () =>
   );
   expect(await outcome(tryUpload(dealer, jpeg))).toBe('201');
   await expect.poll(() => filesOf(server, oldest)).toEqual([]);
+});
+
+test('an upload that is cut off leaves no original behind', async () => {
+  const dealer = await server.dealer();
+  const waitingRoom = await mkdtemp(join(tmpdir(), 'chulgo-waiting-'));
+  vi.stubEnv('TMPDIR', waitingRoom);
+  onTestFinished(() => {
+    vi.unstubAllEnvs();
+    return rm(waitingRoom, { recursive: true });
+  });
+  const sending = request(`${server.url}/media?kind=idCard`, {
+    method: 'POST',
+    headers: {
+      authorization: `Bearer ${dealer.token}`,
+      'content-type': 'multipart/form-data; boundary=b',
+    },
+  }).on('error', () => {});
+  sending.write('--b\r\nContent-Disposition: form-data; name="file"\r\n\r\n');
+  sending.write(Buffer.alloc(500_000));
+  await expect.poll(() => readdir(waitingRoom)).toHaveLength(1);
+
+  sending.destroy();
+  await uploadPhoto(dealer);
+  await expect.poll(() => readdir(waitingRoom)).toEqual([]);
+});
+
+test('a media folder that has gone is an outage', async () => {
+  const dealer = await server.dealer();
+  const { path } = await uploadPhoto(dealer);
+  const folder = server.env.MEDIA_DIR;
+  await rename(folder, `${folder}-away`);
+  onTestFinished(() => rename(`${folder}-away`, folder));
+  expect(await outcome(dealer.get(path))).toBe('503 unavailable');
 });

@@ -54,12 +54,18 @@ export class MediaService implements OnModuleInit {
     await this.makeRoom(ownerId);
     const photo = await withUpload(request, upload =>
       this.converter.convert(upload),
-    );
+    ).catch(this.reportDisk);
     const contentHash = hash('sha256', photo.full, 'base64url');
     // The row comes first: whatever fails next, no file is left that nothing would erase.
     const row = await this.record(caller, { id, ownerId, kind, contentHash });
     if (row.contentHash === contentHash) {
-      await this.files.write(row, photo).catch(this.reportFolder);
+      await this.files.write(row, photo).catch(this.reportDisk);
+    }
+    const [kept] = await this.db.system(tx => selectMedia(tx, id));
+    if (!kept) {
+      // The account was deleted while the files were being written.
+      await this.files.remove(row);
+      throw new Refusal('unauthenticated');
     }
     return { path: mediaPath(id) };
   }
@@ -72,7 +78,7 @@ export class MediaService implements OnModuleInit {
       }
       return visible;
     });
-    return this.files.read(row, size ?? 'full').catch(this.reportFolder);
+    return this.files.read(row, size ?? 'full').catch(this.reportDisk);
   }
 
   private makeRoom(ownerId: string): Promise<void> {
@@ -105,9 +111,12 @@ export class MediaService implements OnModuleInit {
     });
   }
 
-  /** The folder is full, or not mounted. */
-  private readonly reportFolder = (error: unknown): never => {
-    this.log.error({ err: error }, 'MEDIA_DIR failed');
+  /** A disk that is full or not mounted is an outage. */
+  private readonly reportDisk = (error: unknown): never => {
+    if (!(error instanceof Error && 'syscall' in error)) {
+      throw error;
+    }
+    this.log.error({ err: error }, 'photo storage failed');
     throw new Refusal('unavailable');
   };
 }

@@ -77,17 +77,17 @@ function copyFilePart(request: IncomingMessage, to: FileHandle): Promise<void> {
   });
 }
 
-/** Receives the form's part named `file`, and keeps it while `use` runs. */
+/** Receives the form's part named `file`, and keeps it while `work` runs. */
 export async function withUpload<Result>(
   request: IncomingMessage,
-  use: (upload: Upload) => Promise<Result>,
+  work: (upload: Upload) => Promise<Result>,
 ): Promise<Result> {
   const { socket } = request;
   const path = join(tmpdir(), namePrefix + randomUUID());
   const file = await open(path, 'wx', 0o600);
   try {
     await copyFilePart(request, file).finally(() => file.close());
-    return await use({ path, isGivenUp: () => socket.destroyed });
+    return await work({ path, isGivenUp: () => socket.destroyed });
   } finally {
     await rm(path, { force: true });
   }
