@@ -85,7 +85,7 @@ export default {
       'The total cost and rate are estimates on {{price}}, before tax and fees. Only you see the rate.',
     rentalBasis:
       'A rental’s payment includes insurance and tax, so it implies no rate.',
-    noRate: 'Check the amounts',
+    noRate: 'Check amounts',
   },
   calculator: {
     title: 'Payment calculator',

@@ -126,4 +126,7 @@ function Form({ request, gone }: { request: RequestDetail; gone: boolean }) {
   );
 }
 
-const styles = StyleSheet.create({ countdown: { paddingRight: spacing.sm } });
+const styles = StyleSheet.create({
+  // Enlarged text wraps here, rather than push the heading away.
+  countdown: { maxWidth: 136, paddingRight: spacing.sm },
+});

@@ -9,7 +9,7 @@ import { useBidFields, useFinancing } from './bidValues';
 import { termsSchema } from './terms/values';
 
 // The figures share the room above the keyboard with the field being typed in.
-const modestScale = { maxFontSizeMultiplier: 1.3 };
+const modestScale = { maxFontSizeMultiplier: 1.2 };
 
 /** What the payment comes to, as it is typed. */
 export function Figures({ request }: { request: Pricing }) {
@@ -54,4 +54,6 @@ export function Figures({ request }: { request: Pricing }) {
   );
 }
 
-const styles = StyleSheet.create({ rate: { alignItems: 'flex-end' } });
+const styles = StyleSheet.create({
+  rate: { marginLeft: 'auto', alignItems: 'flex-end' },
+});

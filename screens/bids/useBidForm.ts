@@ -17,7 +17,11 @@ const fingerprint = (values: BidValues) =>
 
 /** The form, opened on the dealer's bid if there is one, and kept as a draft while it differs from that. */
 export function useBidForm(request: RequestDetail, open: boolean) {
-  const draft = useDraft(`bid/${request.id}`, bidValuesSchema);
+  const draft = useDraft(
+    `bid/${request.id}`,
+    bidValuesSchema,
+    request.deadline,
+  );
   const [{ resolver, untouched }] = useState(() => ({
     resolver: zodResolver(bidFormSchema(request)),
     untouched: {

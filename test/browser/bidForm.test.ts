@@ -97,6 +97,8 @@ test('the calculator turns a rate into a payment, and the form turns it back', a
     'Vehicle price': '4700만',
     'Financed taxes and fees': '300만',
   });
+  await phone.tap('₩');
+  await phone.sees('₩25,000,000 · 2,500만 원');
   await phone.tap('Use ₩429,219 a month');
   await phone.sees('₩30,451,884', '6%');
   await phone.tap('Submit bid');

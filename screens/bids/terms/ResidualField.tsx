@@ -1,14 +1,14 @@
 import { useFormContext, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { residualOf, type Pricing } from '@chulgo/domain';
+import { amountIfManMeant, residualOf, type Pricing } from '@chulgo/domain';
 import { MoneyField } from '../../../components/MoneyField';
 import { Text } from '../../../components/Text';
 import { TextField } from '../../../components/TextField';
 import { useFormat } from '../../../i18n/useFormat';
 import { layout } from '../../../styles';
 import { FieldChoices } from './FieldChoices';
-import { termsSchema, type TermsValues } from './values';
+import { termsSchema, termsValuesOf, type TermsValues } from './values';
 
 const units = [
   { value: 'pct', label: '%' },
@@ -20,6 +20,23 @@ const residualSchema = termsSchema.pick({
   residualValue: true,
 });
 
+/** Converts a residual that makes sense in its unit. Other text stays: it was typed before the unit was chosen. */
+function inOtherUnit(values: TermsValues, request?: Pricing): string {
+  const given = residualSchema.safeParse(values).data;
+  if (request && given?.residualPct) {
+    const { residualValue } = residualOf(given, request);
+    return termsValuesOf({ residualValue }).residualValue;
+  }
+  if (
+    request &&
+    given?.residualValue &&
+    !amountIfManMeant(given.residualValue)
+  ) {
+    return String(residualOf(given, request).residualPct);
+  }
+  return values[fieldOf[values.residualUnit]];
+}
+
 interface Props {
   request?: Pricing;
   editable: boolean;
@@ -30,14 +47,13 @@ export function ResidualField({ request, editable }: Props) {
   const { control, getValues, setValue } = useFormContext<TermsValues>();
   const unit = useWatch({ control, name: 'residualUnit' });
 
-  // The text stays, for a dealer who typed the amount before choosing its unit.
   function changeUnit(next: typeof unit) {
     const changed = {
       shouldValidate: true,
       shouldDirty: true,
       shouldTouch: true,
     };
-    const typed = getValues(fieldOf[unit]);
+    const typed = inOtherUnit(getValues(), request);
     setValue(fieldOf[unit], '', changed);
     setValue(fieldOf[next], typed, changed);
     setValue('residualUnit', next);
