@@ -3,9 +3,9 @@ import { spacing, touchTarget } from './theme';
 
 /** Layout that any screen may use. What needs a colour goes in a `makeStyles` beside its component. */
 export const layout = StyleSheet.create({
-  fill: { flex: 1 },
+  fill: { flex: 1, minWidth: 0 },
   grow: { flexGrow: 1 },
-  shrink: { flexShrink: 1 },
+  shrink: { flexShrink: 1, minWidth: 0 },
   tight: { gap: spacing.xs },
   stack: { gap: spacing.md },
   form: { gap: spacing.lg },

@@ -40,5 +40,3 @@ const styles = StyleSheet.create({
   button: { width: touchTarget, height: touchTarget },
   count: { top: 2, right: 0 },
 });
-
-export { shortCount } from './CountBadge';

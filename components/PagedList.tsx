@@ -49,6 +49,7 @@ export function PagedList<Item extends { id: string }>({
   return (
     <FlatList
       data={rows}
+      tabIndex={0}
       contentContainerStyle={layout.page}
       keyboardShouldPersistTaps="handled"
       refreshControl={refreshControl}

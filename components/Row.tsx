@@ -36,5 +36,5 @@ export function Row({ label, value, figure, color }: Props) {
 
 const styles = StyleSheet.create({
   row: { paddingVertical: 2 },
-  value: { flexGrow: 1, flexShrink: 1, textAlign: 'right' },
+  value: { flexGrow: 1, flexShrink: 1, minWidth: 0, textAlign: 'right' },
 });

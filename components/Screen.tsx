@@ -72,6 +72,7 @@ export function Screen({
         {scroll ? (
           <FormScroll
             ref={scrollRef}
+            tabIndex={0}
             refreshControl={refreshControl}
             contentContainerStyle={layout.page}
             onScroll={({ nativeEvent }) =>

@@ -12,7 +12,6 @@ import { inputKinds } from '../../components/inputKinds';
 import { Screen } from '../../components/Screen';
 import { Segmented } from '../../components/Segmented';
 import { SubmitButton } from '../../components/SubmitButton';
-import { Text } from '../../components/Text';
 import { TextField } from '../../components/TextField';
 import { useAppSelector } from '../../store/hooks';
 import { selectSessionExpired } from '../../store/session';
