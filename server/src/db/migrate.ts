@@ -11,15 +11,14 @@ import { callerRoles } from './schema/policies';
 const undefinedTable = '42P01';
 
 async function withClient(
-  connectionString: string,
+  config: pg.ClientConfig,
   work: (client: pg.Client) => Promise<void>,
 ): Promise<void> {
   let client: pg.Client;
   try {
-    client = new pg.Client({
-      connectionString,
-      connectionTimeoutMillis: 5_000,
-    });
+    client = new pg.Client({ ...config, connectionTimeoutMillis: 5_000 });
+    // A broken connection also fails its query, which is what gets reported.
+    client.on('error', () => {});
     await client.connect();
   } catch (error) {
     throw new OperatorError(`Cannot connect to DATABASE_URL: ${error}`);
@@ -47,7 +46,7 @@ async function takeRole(client: pg.Client, role: string): Promise<void> {
 
 /** Safe to repeat, and to run from several machines at once. */
 export function migrate(connectionString: string): Promise<void> {
-  return withClient(connectionString, async client => {
+  return withClient({ connectionString }, async client => {
     const { rows } = await client.query('show server_encoding');
     if (rows[0].server_encoding !== 'UTF8') {
       throw new OperatorError(
@@ -71,7 +70,8 @@ export function migrate(connectionString: string): Promise<void> {
 }
 
 export function assertMigrated(connectionString: string): Promise<void> {
-  return withClient(connectionString, async client => {
+  const config = { connectionString, query_timeout: 10_000 };
+  return withClient(config, async client => {
     const applied = await client
       .query('select from drizzle.__drizzle_migrations')
       .then(

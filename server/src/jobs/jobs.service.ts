@@ -1,3 +1,4 @@
+import { once, setMaxListeners } from 'node:events';
 import { setTimeout as sleep } from 'node:timers/promises';
 import {
   Injectable,
@@ -5,7 +6,7 @@ import {
   type OnModuleDestroy,
 } from '@nestjs/common';
 import { sql } from 'drizzle-orm';
-import { Logger, run, type Runner, type TaskList } from 'graphile-worker';
+import { Logger, run, type TaskList } from 'graphile-worker';
 import type pg from 'pg';
 import { createPool } from '../db/connection';
 import { Database } from '../db/database';
@@ -29,15 +30,18 @@ export class Jobs implements OnApplicationBootstrap, OnModuleDestroy {
   private readonly loops: Promise<void>[] = [];
   private readonly stopping = new AbortController();
   private readonly pool: pg.Pool;
-  private runner?: Runner;
 
   constructor(
     settings: Settings,
     private readonly db: Database,
     private readonly log: Log,
   ) {
+    // Every loop listens to it.
+    setMaxListeners(0, this.stopping.signal);
     this.pool = createPool(settings.DATABASE_URL, {
-      query_timeout: 10_000,
+      query_timeout: 5_000,
+      // Only in this mode does a timeout close the connection. The queue would use a dead one for ever.
+      pipeline: true,
       max: 3,
     });
   }
@@ -73,29 +77,37 @@ export class Jobs implements OnApplicationBootstrap, OnModuleDestroy {
     this.repeat('freeAbandonedJobs', 10_000, () =>
       this.db.system(tx => tx.execute(freeAbandonedJobs)),
     );
-    // The runner gives up in a long outage, so it is started again.
+    // The runner gives up when it can't record a job's end, so it is started again.
     this.repeat('runQueue', 1_000, () => this.runQueue());
   }
 
   async onModuleDestroy(): Promise<void> {
     this.stopping.abort();
-    await this.runner?.stop().catch(ignore);
     await Promise.all(this.loops);
     await this.pool.end();
   }
 
   private async runQueue(): Promise<void> {
-    this.runner = await run({
+    const runner = await run({
       pgPool: this.pool,
       taskList: this.tasks,
       parsedCronItems: [],
       concurrency: 3,
       noHandleSignals: true,
       logger: new Logger(() => ignore),
+      // Unbatched, a failure to record a job's end is an unhandled rejection, which ends the process.
+      preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
     });
-    await (this.stopping.signal.aborted
-      ? this.runner.stop()
-      : this.runner.promise);
+    const { signal } = this.stopping;
+    // After this event the runner stops itself, but its promise may never settle.
+    const gaveUp = once(runner.events, 'pool:fatalError', { signal });
+    await Promise.race([
+      runner.promise,
+      gaveUp.then(
+        ([{ error }]) => Promise.reject(error),
+        () => runner.stop(),
+      ),
+    ]);
   }
 
   private async attempt(
