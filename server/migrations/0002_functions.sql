@@ -23,8 +23,17 @@ DECLARE
   closes_at timestamptz;
   stored_status text;
   judged_at timestamptz;
+  obstacle text;
   applied text;
 BEGIN
+  -- A deletion or suspension either waits for this bid or is obeyed by it. The
+  -- dealer is locked before the request, as a deletion and a selection lock them.
+  SELECT CASE WHEN deleted_at IS NOT NULL THEN 'unauthenticated' WHEN status = 'suspended' THEN 'suspended' END
+  INTO obstacle FROM public.accounts WHERE id = app.caller_id() FOR SHARE;
+  IF obstacle IS NOT NULL THEN
+    PERFORM app.refuse(obstacle);
+  END IF;
+
   SELECT deadline, status INTO closes_at, stored_status
   FROM public.requests WHERE id = request FOR NO KEY UPDATE;
   judged_at := date_trunc('milliseconds', clock_timestamp());

@@ -155,3 +155,31 @@ test('a deletion and a selection at once never leave a customer with no dealer',
     ]).toContainEqual(await Promise.all([leave(dealer), select()]));
   }
 });
+
+test('a bid that is in flight while its dealer leaves is not left standing', async () => {
+  const partner = await server.partner();
+  const [dealer, request] = [await server.dealer(), await partner.request()];
+  const waiting = () =>
+    server.sql(
+      "select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'",
+    );
+  const holder = await server.db.pool.connect();
+  await holder.query(
+    `begin; select from requests where id = '${request.id}' for update`,
+  );
+  const bidding = dealer.bid(request);
+  await expect.poll(waiting).toHaveLength(1);
+  const leaving = leave(dealer);
+  await expect.poll(waiting).toHaveLength(2);
+  await holder.query('commit');
+  holder.release();
+
+  const { id } = await bidding;
+  expect(await leaving).toBe('204');
+  expect(
+    await server.sql(
+      'select b.status, bid_count from bids b join requests r on r.id = request_id where b.id = $1',
+      [id],
+    ),
+  ).toEqual([{ status: 'withdrawn', bid_count: 0 }]);
+});

@@ -80,7 +80,7 @@ function withdrawOpenBids(tx: Transaction, dealerId: string) {
  * security. An emptied row stays, for the bids and deals that point to it.
  */
 export async function eraseAccount(tx: Transaction, id: string): Promise<void> {
-  // A selection holds its dealer, so from here on no new deal can appear.
+  // A bid and a selection each hold their dealer, so from here on no new bid or deal can appear.
   found(
     await tx
       .select({ id: accounts.id })
@@ -94,8 +94,8 @@ export async function eraseAccount(tx: Transaction, id: string): Promise<void> {
       message: 'Deliver or cancel every live deal first',
     });
   }
-  await withdrawOpenBids(tx, id);
   await markIfSuspended(tx, id);
+  await withdrawOpenBids(tx, id);
   await eraseCustomerData(tx, eq(deals.dealerId, id));
   await eraseMedia(tx, eq(media.ownerId, id));
   await Promise.all([
