@@ -42,6 +42,7 @@ CREATE TABLE "accounts" (
 ALTER TABLE "accounts" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
 CREATE TABLE "suspension_marks" (
 	"hash" text PRIMARY KEY NOT NULL,
+	"salt" text NOT NULL,
 	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL
 );
 --> statement-breakpoint

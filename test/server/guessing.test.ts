@@ -183,7 +183,7 @@ test('the purge takes what has expired, and nothing else', async () => {
     [idle.id],
   );
   await server.sql(
-    "insert into suspension_marks values ('old', now() - interval '366 days'), ('new', now() - interval '364 days')",
+    "insert into suspension_marks values ('old', '', now() - interval '366 days'), ('new', '', now() - interval '364 days')",
   );
   await server.sql('update codes set expires_at = now()');
   await letPass('25 hours');

@@ -6,7 +6,7 @@ import { invalid, Refusal } from '../http/refusal';
 import { isCommonPassword } from './commonPasswords';
 
 // Argon2id is the library's default algorithm.
-const cost = { memoryCost: 19 * 1024, timeCost: 2, parallelism: 1 };
+export const hashCost = { memoryCost: 19 * 1024, timeCost: 2, parallelism: 1 };
 const maxWaiting = 200;
 
 /** Hashes a few passwords at a time, so that a burst of sign-ins leaves cores and threads for bids. */
@@ -18,7 +18,7 @@ export class Hasher {
     if (isCommonPassword(password)) {
       throw invalid({ password: 'password_common' });
     }
-    return this.inTurn(() => hash(password, cost));
+    return this.inTurn(() => hash(password, hashCost));
   }
 
   /** Takes as long when there is no hash, so the time doesn't show who has an account. */
@@ -26,7 +26,7 @@ export class Hasher {
     return this.inTurn(() =>
       stored
         ? verify(stored, password)
-        : hash(password, cost).then(() => false),
+        : hash(password, hashCost).then(() => false),
     );
   }
 

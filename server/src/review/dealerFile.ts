@@ -43,10 +43,9 @@ export async function readDealerFile(
       .select({
         ...dealerColumns,
         earlierApplication: accounts.earlierApplication,
-        raised: {
+        shared: {
           phoneInUse: sharedWithAnother('phone'),
           idCardInUse: sharedWithAnother('idCardHash'),
-          suspendedBefore: bearsSuspensionMark,
         },
       })
       .from(accounts)
@@ -61,7 +60,11 @@ export async function readDealerFile(
       .from(deals)
       .where(eq(deals.dealerId, id)),
   ]);
-  const { raised, ...dealer } = found(rows);
+  const { shared, ...dealer } = found(rows);
+  const raised = {
+    ...shared,
+    suspendedBefore: await bearsSuspensionMark(tx, id),
+  };
   return {
     ...dealer,
     flags: dealerFlags.filter(flag => raised[flag]),

@@ -126,6 +126,6 @@ export const accountEvents = pgTable(
 /** Hashes of the address, phone and ID image of each dealer who deleted a suspended account. */
 export const suspensionMarks = pgTable(
   'suspension_marks',
-  { hash: text().primaryKey(), createdAt: stamp() },
+  { hash: text().primaryKey(), salt: text().notNull(), createdAt: stamp() },
   () => [allow('reviewer', 'select', sql`true`)],
 );
