@@ -112,3 +112,10 @@ test('when the listening connection ends, streams close, and new ones work', asy
   const { id } = await partner.request();
   await expect.poll(() => after.events).toMatchObject([{ data: { id } }]);
 });
+
+test('a HEAD is answered, and opens no stream', async () => {
+  const dealer = await server.dealer();
+  const { status, headers } = await dealer.call('HEAD', '/requests/stream');
+  expect([status, streams.count]).toEqual([200, 0]);
+  expect(headers.get('content-type')).toContain('text/event-stream');
+});

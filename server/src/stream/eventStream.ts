@@ -14,18 +14,21 @@ export function encodeEvent({ event, data }: StreamEvent): Buffer {
   return Buffer.from(`event: ${event}\ndata: ${JSON.stringify(data)}\n\n`);
 }
 
+export function withStreamHeaders(reply: FastifyReply): FastifyReply {
+  return reply.headers({
+    'content-type': 'text/event-stream; charset=utf-8',
+    connection: 'close',
+    'x-accel-buffering': 'no',
+  });
+}
+
 /** One phone's server-sent events. */
 export class EventStream {
   private readonly socket: Socket;
 
   constructor(readonly caller: Caller, reply: FastifyReply) {
     this.socket = reply.request.socket;
-    reply.headers({
-      'content-type': 'text/event-stream; charset=utf-8',
-      connection: 'close',
-      'x-accel-buffering': 'no',
-    });
-    reply.hijack();
+    withStreamHeaders(reply).hijack();
     for (const [name, value = ''] of Object.entries(commonHeadersOf(reply))) {
       reply.raw.setHeader(name, value);
     }

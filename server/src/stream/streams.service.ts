@@ -5,7 +5,9 @@ import type { Caller } from '../db/caller';
 import { Database } from '../db/database';
 import { Events } from '../events/events.service';
 import { Refusal } from '../http/refusal';
-import { EventStream } from './eventStream';
+import { EventStream, withStreamHeaders } from './eventStream';
+
+const anyAccount = '*';
 
 /** The streams that are open on this server. */
 @Injectable()
@@ -27,7 +29,7 @@ export class Streams {
     const { id } = await this.db
       .identify(caller)
       .finally(() => this.opening.delete(changed));
-    if (changed.has(id)) {
+    if (changed.has(id) || changed.has(anyAccount)) {
       return this.open(caller, reply);
     }
     if (!this.events.listening.value) {
@@ -40,7 +42,12 @@ export class Streams {
         retryAfterSeconds: 30,
       });
     }
-    const { socket } = reply.request;
+    const { socket, method } = reply.request;
+    // Fastify sends a HEAD to the route of its GET.
+    if (method === 'HEAD') {
+      withStreamHeaders(reply).send();
+      return;
+    }
     if (socket.destroyed) {
       return;
     }
@@ -76,6 +83,7 @@ export class Streams {
   }
 
   closeAll(): void {
+    this.opening.forEach(changed => changed.add(anyAccount));
     this.all.forEach(stream => stream.close());
   }
 }
