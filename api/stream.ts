@@ -12,8 +12,7 @@ import {
   timeout,
   timer,
 } from 'rxjs';
-import type { StreamEvent } from '@chulgo/domain';
-import { reconnectDelay } from './backoff';
+import { reconnectDelay, type StreamEvent } from '@chulgo/domain';
 
 // The server sends a comment at once, and then every 15 seconds.
 const silenceMs = { first: 10_000, each: 40_000 };
@@ -90,7 +89,7 @@ export function requestStream(
         failures = wasSteady ? 1 : failures + 1;
         return concat(
           of<StreamSignal>({ event: 'dropped' }),
-          timer(reconnectDelay(failures)).pipe(ignoreElements()),
+          timer(reconnectDelay(failures, Math.random())).pipe(ignoreElements()),
         );
       }),
     );

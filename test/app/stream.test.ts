@@ -1,5 +1,5 @@
 import { setUpStore } from './rig/storeRig';
-import { reconnectDelay } from '../../api/backoff';
+import { reconnectDelay } from '@chulgo/domain';
 import { selectFeedRows } from '../../store/feed/selectors';
 import { languageChosen } from '../../store/preferences';
 import { selectOpenedMessage, selectPushDenied } from '../../store/push';
@@ -51,7 +51,7 @@ test('10,000 phones come back spread out, and none waits over half a minute', ()
   for (const failures of [1, 2, 3, 2_000]) {
     const perSecond = Array(30).fill(0);
     for (let phone = 0; phone < 10_000; phone++) {
-      perSecond[Math.floor(reconnectDelay(failures) / 1000)]++;
+      perSecond[Math.floor(reconnectDelay(failures, phone / 10_000) / 1000)]++;
     }
     expect(perSecond).toHaveLength(30);
     expect(Math.max(...perSecond)).toBeLessThan(1_700);
