@@ -9,14 +9,7 @@ import {
   type SQLWrapper,
 } from 'drizzle-orm';
 import { prepared } from '../db/prepared';
-import {
-  accounts,
-  bids,
-  callerId,
-  deals,
-  requests,
-  requestTallies,
-} from '../db/schema';
+import { bids, deals, requests, requestTallies } from '../db/schema';
 import {
   countWhere,
   end,
@@ -26,17 +19,15 @@ import {
   within,
 } from './stretch';
 
-const isMe = eq(accounts.id, callerId);
 const isSpecialty = (brand: SQLWrapper) =>
-  sql`${brand} = any(${accounts.specialtyBrands})`;
-const midnightBefore = (instant: SQLWrapper) =>
-  sql`app.kst_midnight(${instant})`;
+  sql`${brand} = any(${sql.placeholder('specialtyBrands')})`;
 
 export const responseMinutes = sql`date_part('epoch', ${bids.submittedAt} - ${requests.createdAt}) / 60`;
 
-/** Requests for the dealer's brands since their first approval: whole days from the tallies, then the two edges. */
-export const countOffered = prepared(db => {
-  const since = sql`least(greatest(${start}, ${accounts.firstApprovedAt}), ${end})`;
+/** Requests for the dealer's brands: whole days from the tallies, then the two edges. */
+export const countRequests = prepared(db => {
+  const midnightBefore = (instant: SQLWrapper) =>
+    sql`app.kst_midnight(${instant})`;
   const earlierThatDay = (instant: SQLWrapper) =>
     db
       .select({ count: count() })
@@ -47,27 +38,23 @@ export const countOffered = prepared(db => {
           within(requests.createdAt, midnightBefore(instant), instant),
         ),
       );
-  const wholeDays = db
-    .select({ count: sql`coalesce(sum(${requestTallies.count}), 0)` })
+  return db
+    .select({
+      offered: sql`coalesce(sum(${requestTallies.count}), 0) - ${earlierThatDay(
+        start,
+      )} + ${earlierThatDay(end)}`.mapWith(Number),
+    })
     .from(requestTallies)
     .where(
       and(
         isSpecialty(requestTallies.brand),
         within(
           requestTallies.dayStart,
-          midnightBefore(since),
+          midnightBefore(start),
           midnightBefore(end),
         ),
       ),
     );
-  return db
-    .select({
-      offered: sql`${wholeDays} - ${earlierThatDay(since)} + ${earlierThatDay(
-        end,
-      )}`.mapWith(Number),
-    })
-    .from(accounts)
-    .where(isMe);
 });
 
 export const countBids = prepared(db => {
@@ -78,15 +65,14 @@ export const countBids = prepared(db => {
     .select({
       bids: count(),
       onMatchingBeforeApproval: countWhere(
-        and(matches, lt(requests.createdAt, accounts.firstApprovedAt)),
+        and(matches, lt(requests.createdAt, sql.placeholder('approvedAt'))),
       ),
       onOthers: countWhere(not(matches)),
       avgResponseMin: sql<number | null>`avg(${responseMinutes})`,
     })
-    .from(accounts)
-    .innerJoin(bids, isCountedBid)
+    .from(bids)
     .innerJoin(requests, eq(requests.id, bids.requestId))
-    .where(isMe);
+    .where(isCountedBid);
 });
 
 export const countDeals = prepared(db => {

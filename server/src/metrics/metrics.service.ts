@@ -1,4 +1,5 @@
 import { Injectable } from '@nestjs/common';
+import { eq } from 'drizzle-orm';
 import {
   rateOf,
   responseSpeeds,
@@ -12,6 +13,7 @@ import {
 import type { Caller } from '../db/caller';
 import { readClock } from '../db/clock';
 import { Database } from '../db/database';
+import { accounts, callerId } from '../db/schema';
 import { only } from '../db/select';
 import type { Transaction } from '../db/transaction';
 import {
@@ -19,7 +21,7 @@ import {
   countConversions,
   countWinsByPoint,
 } from './breakdown.queries';
-import { countBids, countDeals, countOffered } from './figures.queries';
+import { countBids, countDeals, countRequests } from './figures.queries';
 import { toInstant, valuesOf } from './stretch';
 
 @Injectable()
@@ -33,10 +35,19 @@ export class MetricsService {
   }
 
   async asOf(tx: Transaction, period: Period, now: number): Promise<Metrics> {
+    const dealer = only(
+      await tx
+        .select({
+          specialtyBrands: accounts.specialtyBrands,
+          approvedAt: accounts.firstApprovedAt,
+        })
+        .from(accounts)
+        .where(eq(accounts.id, callerId)),
+    );
     const stretches = stretchesOf(period, now);
     const [current, previous, trend, conversions] = await Promise.all([
-      this.figures(tx, stretches.current),
-      this.figures(tx, stretches.previous),
+      this.figures(tx, stretches.current, dealer),
+      this.figures(tx, stretches.previous, dealer),
       this.trend(
         tx,
         stretches.current,
@@ -54,14 +65,25 @@ export class MetricsService {
     };
   }
 
-  private async figures(tx: Transaction, stretch: Stretch) {
-    const values = valuesOf(stretch);
+  private async figures(
+    tx: Transaction,
+    stretch: Stretch,
+    dealer: { specialtyBrands: string[]; approvedAt: string | null },
+  ) {
+    const values = { ...valuesOf(stretch), ...dealer };
+    const approvedAt = new Date(dealer.approvedAt ?? 0).getTime();
+    const sinceApproval = Math.min(
+      Math.max(stretch.start, approvedAt),
+      stretch.end,
+    );
     const [
       { offered },
       { bids, avgResponseMin, onMatchingBeforeApproval, onOthers },
       won,
     ] = await Promise.all([
-      countOffered(tx, values).then(only),
+      countRequests(tx, { ...values, start: toInstant(sinceApproval) }).then(
+        only,
+      ),
       countBids(tx, values).then(only),
       countDeals(tx, values).then(only),
     ]);

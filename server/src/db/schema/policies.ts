@@ -10,9 +10,10 @@ export const callerRoles = {
 /** The id of the account or partner that is calling. As a subquery, it is read once for a statement. */
 export const callerId = sql<string>`(select app.caller_id())`;
 
-export const callerStanding = sql<string>`(select current_setting('app.caller_standing', true))`;
+export const callerStanding = sql<string>`current_setting('app.caller_standing', true)`;
 
-export const callerIsApproved = sql`${callerStanding} = 'approved'`;
+// Compared inside the subquery: the planner takes an equality outside it to pass 1 row in 200.
+export const callerIsApproved = sql`(select ${callerStanding} = 'approved')`;
 
 export const isCaller = (column: AnyPgColumn) => sql`${column} = ${callerId}`;
 
