@@ -1,18 +1,10 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { useTranslation } from 'react-i18next';
-import { Placeholder } from '../../components/Placeholder';
-import { Screen } from '../../components/Screen';
-
-function Dashboard() {
-  const { t } = useTranslation();
-  return (
-    <Screen title={t('common.tabs.dashboard')}>
-      <Placeholder />
-    </Screen>
-  );
-}
+import { linkedScreens } from '../../navigation/linkedScreens';
+import { MyBids } from '../bids/MyBids';
+import { DealList } from '../customers/DealList';
+import { Dashboard } from './Dashboard';
 
 export default createNativeStackNavigator({
   screenOptions: { headerShown: false },
-  screens: { Dashboard },
+  screens: { Dashboard, MyBids, DealList, ...linkedScreens },
 });

@@ -1,23 +1,19 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { useTranslation } from 'react-i18next';
-import { LeaveAccountRows } from '../../components/LeaveAccountRows';
-import { Screen } from '../../components/Screen';
+import { linkedScreens } from '../../navigation/linkedScreens';
 import { PrivacyNotice } from '../auth/PrivacyNotice';
-
-function Profile() {
-  const { t } = useTranslation();
-  return (
-    <Screen title={t('common.tabs.profile')}>
-      <LeaveAccountRows />
-    </Screen>
-  );
-}
-
-function Inbox() {
-  return <Profile />;
-}
+import { Inbox } from '../inbox/Inbox';
+import { ChangePassword } from './ChangePassword';
+import { EditProfile } from './EditProfile';
+import { Profile } from './Profile';
 
 export default createNativeStackNavigator({
   screenOptions: { headerShown: false },
-  screens: { Profile, Inbox, PrivacyNotice },
+  screens: {
+    Profile,
+    EditProfile,
+    ChangePassword,
+    PrivacyNotice,
+    Inbox,
+    ...linkedScreens,
+  },
 });

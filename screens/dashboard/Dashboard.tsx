@@ -1,0 +1,50 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { periods, type Period } from '@chulgo/domain';
+import { useMetricsQuery } from '../../api/metrics';
+import { QueryState } from '../../components/QueryState';
+import { Screen } from '../../components/Screen';
+import { Segmented } from '../../components/Segmented';
+import { Text } from '../../components/Text';
+import { Breakdowns } from './Breakdowns';
+import { Funnel } from './Funnel';
+import { MetricCards } from './MetricCards';
+import { Trend } from './Trend';
+
+export function Dashboard() {
+  const { t } = useTranslation();
+  const [period, setPeriod] = useState<Period>('month');
+  const query = useMetricsQuery(period);
+  const metrics = query.currentData;
+  return (
+    <Screen
+      title={t('common.tabs.dashboard')}
+      onRefresh={query.refetch}
+      toolbar={
+        <Segmented
+          label={t('dashboard.period')}
+          options={periods.map(value => ({
+            value,
+            label: t(`labels.period.${value}`),
+          }))}
+          value={period}
+          onChange={setPeriod}
+        />
+      }
+    >
+      <Text variant="caption" color="muted">
+        {t(`dashboard.compared.${period}`)}
+      </Text>
+      {metrics ? (
+        <>
+          <MetricCards metrics={metrics} />
+          <Trend metrics={metrics} />
+          <Funnel metrics={metrics} />
+          {metrics.bids > 0 && <Breakdowns metrics={metrics} />}
+        </>
+      ) : (
+        <QueryState query={query} />
+      )}
+    </Screen>
+  );
+}
