@@ -1,0 +1,106 @@
+import { expect, onTestFinished, test } from 'vitest';
+import { rules, violationsIn } from './checker/check';
+import {
+  expectFeedsCurrent,
+  expectQueuesEmpty,
+  expectServersReady,
+} from './checker/recovery';
+import { newHistory } from './history';
+import { assertRunning, injectFaults, lanes } from './injectors';
+import { startSite } from './rig/site';
+import { summaryOf } from './summary';
+import { watchFeed } from './workload/feed';
+import { reinstateAll } from './workload/market';
+import { postLastingRequest, trade, userOf } from './workload/users';
+
+// The seed fixes each user's draws and the faults. How they interleave is up to the machine.
+const {
+  SEED = '1',
+  OPERATIONS = '3000',
+  FAULTS = '10',
+  MINUTES = '30',
+} = process.env;
+
+const watcherCount = 20;
+const faultKinds = Object.values(lanes).flatMap(Object.keys);
+
+async function startRun(isDone) {
+  const site = await startSite();
+  let endsAt = Date.now() + MINUTES * 60_000;
+  const run = {
+    seed: SEED,
+    site,
+    history: newHistory(),
+    market: { serial: 0, requests: [], deals: [] },
+    goesOn: () => Date.now() < endsAt && !isDone(run),
+    /** If one part fails, the others end first, so that none restarts a process after the clean-up. */
+    async together(parts) {
+      await Promise.all(parts).finally(() => {
+        endsAt = 0;
+        return Promise.allSettled(parts);
+      });
+    },
+  };
+  return run;
+}
+
+const isLongEnough = ({ history: { operations, faults } }) =>
+  operations >= Number(OPERATIONS) &&
+  faults.length >= Number(FAULTS) &&
+  faultKinds.every(kind => faults.some(fault => fault.kind === kind));
+
+test('under faults, nothing is lost, late or leaked, and the servers recover by themselves', async () => {
+  const run = await startRun(isLongEnough);
+  const { site } = run;
+  const feeds = site.dealers
+    .slice(0, watcherCount)
+    .map(dealer => watchFeed(userOf(run, `feed ${dealer.number}`), dealer));
+  onTestFinished(() => Promise.all(feeds.map(feed => feed.stop())));
+
+  await run.together([
+    trade(run),
+    ...Object.entries(lanes).map(([name, lane]) =>
+      injectFaults(userOf(run, name), lane),
+    ),
+  ]);
+
+  site.nodes.forEach(assertRunning);
+  await expectServersReady(site);
+  await reinstateAll(userOf(run, 'reviewer'));
+  // Only a stream that still works can bring this one to its feed.
+  await postLastingRequest(run);
+  await expectQueuesEmpty(site);
+  await expectFeedsCurrent(feeds);
+
+  console.info(summaryOf(run));
+  expect(await violationsIn(run)).toEqual([]);
+  expect(isLongEnough(run), `done within ${MINUTES} minutes`).toBe(true);
+});
+
+test.each([
+  {
+    guard: 'row lock',
+    edit: [' FOR NO KEY UPDATE', ''],
+    rule: 'no bid changed once its request was decided',
+  },
+  {
+    guard: 'deadline check',
+    edit: ['judged_at >= closes_at', 'false'],
+    rule: 'no bid was written at or after its deadline',
+  },
+])('the checker goes red without the $guard', async ({ edit, rule }) => {
+  let cases = [];
+  const run = await startRun(() => cases.length > 0);
+  const [{ source }] = await run.site.sql(
+    "select pg_get_functiondef('app.admit_bid'::regproc) as source",
+  );
+  expect(source).toContain(edit[0]);
+  await run.site.sql(source.replace(...edit));
+
+  const check = async () => (cases = await rules[rule](run));
+  await run.together([
+    trade(run),
+    expect.poll(check, { timeout: 120_000, interval: 500 }).not.toEqual([]),
+  ]);
+  console.info(`Broken, as it should be: ${rule}`, cases[0]);
+});
