@@ -1,3 +1,5 @@
+import { connect } from 'node:net';
+import { text } from 'node:stream/consumers';
 import { beforeAll, expect, test } from 'vitest';
 import { limits } from '@chulgo/domain';
 import { outcome } from '../support/client';
@@ -39,6 +41,18 @@ test.each(['/requests', '/nowhere', '/requests/%zz', '/requests/12'])(
     expect(headers.get('x-content-type-options')).toBe('nosniff');
   },
 );
+
+test.each([
+  ['is not percent-encoded', '그랜저', 400, 'malformed'],
+  ['is too long', 'x'.repeat(20_000), 413, 'too_large'],
+])('a URL that %s gets an error of ours', async (_, q, status, code) => {
+  const socket = connect(Number(new URL(server.url).port), '127.0.0.1');
+  socket.write(`GET /requests?q=${q} HTTP/1.1\r\nHost: x\r\n\r\n`);
+  const [head, body] = (await text(socket)).split('\r\n\r\n');
+  expect(head).toContain(`HTTP/1.1 ${status}`);
+  expect(head).toMatch(/x-server-time: \d{13}/);
+  expect(JSON.parse(body).code).toBe(code);
+});
 
 test('a stranger with bad input hears only that they are a stranger', async () => {
   expect(await outcome(server.client('unknown').post('/templates', {}))).toBe(

@@ -8,7 +8,9 @@ import type {
 import { limits } from '@chulgo/domain';
 import type { Log } from '../log';
 import type { Settings } from '../settings';
+import { refuseBrokenHttp } from './brokenHttp';
 import { parseJsonBody } from './jsonBody';
+import { parseQuery } from './query';
 import { Refusal } from './refusal';
 import { sendRefusal } from './refusal.filter';
 
@@ -41,7 +43,9 @@ export function createAdapter(settings: Settings, log: Log): FastifyAdapter {
     requestTimeout: 180_000,
     // A call that arrives on an open connection during shutdown is still answered.
     return503OnClosing: false,
+    routerOptions: { querystringParser: parseQuery },
     genReqId: () => randomUUID(),
+    clientErrorHandler: refuseBrokenHttp,
     frameworkErrors: (_error, request, reply) =>
       sendRefusal(addCommonHeaders(request, reply), new Refusal('not_found')),
   };
