@@ -104,6 +104,6 @@ const useStyles = makeStyles(({ colors }) => ({
     padding: spacing.xs,
     borderRadius: radius.field,
   },
-  text: { textAlign: 'center', fontWeight: undefined },
+  text: { maxWidth: '100%', textAlign: 'center', fontWeight: undefined },
   chosen: { backgroundColor: colors.primary },
 }));

@@ -10,7 +10,7 @@ export default {
     applications: '가입 심사',
     dealers: '딜러',
   },
-  tabWithCount: '{{title}}, 확인할 항목 {{total}}건',
+  tabWithCount: '{{title}}, {{total}} 건 확인 필요',
   back: '뒤로',
   cancel: '취소',
   close: '닫기',
