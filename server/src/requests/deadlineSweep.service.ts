@@ -7,13 +7,13 @@ import type { Transaction } from '../db/transaction';
 import { Jobs } from '../jobs/jobs.service';
 import { queueWebhook } from '../webhooks/queueWebhook';
 import { expireRequest } from './expireRequest';
-import { isPastChoosing, requestStatus } from './requestView';
+import { isPastChoosing, isStoredAsOpen, requestStatus } from './requestView';
 
 const batchSize = 25;
 const batchesPerSweep = 20;
 
 const overdue = [
-  sql`${requests.status} = 'open' and ${requests.deadline} <= ${now}`,
+  sql`${isStoredAsOpen} and ${requests.deadline} <= ${now}`,
   sql`${requests.status} = 'closed' and ${isPastChoosing}`,
 ];
 

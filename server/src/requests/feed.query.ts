@@ -1,8 +1,14 @@
 import { and, gte, lte, sql, type SQLWrapper } from 'drizzle-orm';
-import { regionKey, searchWords, type FeedQuery } from '@chulgo/domain';
+import { QueryBuilder } from 'drizzle-orm/pg-core';
+import {
+  regionKey,
+  searchWords,
+  type BidStatus,
+  type FeedQuery,
+} from '@chulgo/domain';
 import { keyset, readCursor } from '../db/paging';
 import { bids, requests } from '../db/schema';
-import { isOpen } from './requestView';
+import { isMyBidOnRequest, isOpen, isStoredAsOpen } from './requestView';
 
 const unlessEmpty = (list?: string[]) => (list?.length ? list : undefined);
 
@@ -28,14 +34,18 @@ export function feedValuesOf(query: FeedQuery) {
 
 export type FeedValueName = keyof ReturnType<typeof feedValuesOf>;
 
-/** For a query on `requests`, with the caller's own bid joined. */
+export const myBidStatus = sql<BidStatus | null>`${new QueryBuilder()
+  .select({ status: bids.status })
+  .from(bids)
+  .where(isMyBidOnRequest)}`;
+
+/** For a query on `requests`. */
 export function feedClauses(given: Partial<Record<FeedValueName, SQLWrapper>>) {
   const sorted = given.closingFirst
     ? keyset(requests.deadline, requests.id, 'asc')
     : keyset(requests.createdAt, requests.id, 'desc');
-  const where = and(
+  const filters = and(
     isOpen,
-    given.afterAt && sorted.beyond({ at: given.afterAt, id: given.afterId }),
     given.productTypes &&
       sql`${requests.productType} = any(${given.productTypes})`,
     given.brands && sql`${requests.brand} = any(${given.brands})`,
@@ -43,7 +53,14 @@ export function feedClauses(given: Partial<Record<FeedValueName, SQLWrapper>>) {
     given.maxPrice && lte(requests.priceMin, given.maxPrice),
     given.regions && sql`${requests.regionKey} ^@ any(${given.regions})`,
     given.patterns && sql`${requests.searchText} like all(${given.patterns})`,
-    given.unbid && sql`${bids.status} is distinct from 'submitted'`,
+    given.unbid && sql`${myBidStatus} is distinct from 'submitted'`,
+  );
+  const where = and(
+    isStoredAsOpen,
+    given.afterAt && sorted.beyond({ at: given.afterAt, id: given.afterId }),
+    // Hidden from the planner, which would guess that few rows pass and sort them all.
+    // This way it walks the index in order, and stops when the page is full.
+    sql`coalesce(${filters}, false)`,
   );
   return { where, order: sorted.order };
 }

@@ -5,15 +5,20 @@ import type { Caller } from '../db/caller';
 import { Database } from '../db/database';
 import { isoInstant, selectJsonPage, toJsonPage } from '../db/jsonPage';
 import { preparedByShape, type Given } from '../db/prepared';
-import { bids, requests } from '../db/schema';
-import { feedClauses, feedValuesOf, type FeedValueName } from './feed.query';
-import { isMyBidOnRequest, requestColumns } from './requestView';
+import { requests } from '../db/schema';
+import {
+  feedClauses,
+  feedValuesOf,
+  myBidStatus,
+  type FeedValueName,
+} from './feed.query';
+import { requestColumns } from './requestView';
 
 const rowColumns = Object.entries({
   ...requestColumns,
   deadline: isoInstant(requests.deadline),
   createdAt: isoInstant(requests.createdAt),
-  myBidStatus: bids.status,
+  myBidStatus,
 }).map(([name, column]) => [name, sql`${column}`.as(name)] as const);
 
 const selectPage = preparedByShape(
@@ -22,7 +27,7 @@ const selectPage = preparedByShape(
     const rows = db
       .select(Object.fromEntries(rowColumns))
       .from(requests)
-      .leftJoin(bids, isMyBidOnRequest)
+
       .where(where)
       .orderBy(...order)
       .limit(sql.placeholder('rowsToRead'));

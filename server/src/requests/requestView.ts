@@ -18,7 +18,9 @@ export const requestStatus = sql<RequestStatus>`case
   else 'closed' end`;
 
 // The literal lets a prepared statement use the indexes of open requests.
-export const isOpen = sql`${requests.status} = 'open' and ${requests.deadline} > ${now}`;
+export const isStoredAsOpen = sql`${requests.status} = 'open'`;
+
+export const isOpen = sql`${isStoredAsOpen} and ${requests.deadline} > ${now}`;
 
 export const requestColumns = {
   ...columnsIn(requests, quoteRequestSchema),
