@@ -13,6 +13,8 @@ export default async function setup(project) {
     console.error(
       'Chromium was not found: put it on PATH, or set CHROMIUM_PATH to a Chromium or Chrome program.',
     );
+    // Undoes the set-ups that ran before this one.
+    await project.vitest.close();
     process.exit(1);
   }
 
