@@ -79,6 +79,7 @@ export function Segmented<Value>({
           onPress={choose}
           containerStyle={styles.group}
           innerBorderStyle={noBorder}
+          buttonContainerStyle={styles.slot}
           buttonStyle={styles.segment}
           disabledSelectedStyle={styles.chosen}
           textStyle={styles.text}
@@ -91,11 +92,19 @@ export function Segmented<Value>({
 const useStyles = makeStyles(({ colors }) => ({
   group: {
     height: 'auto',
+    flexWrap: 'wrap',
     marginHorizontal: 0,
     marginVertical: 0,
     borderWidth: 0,
     borderRadius: radius.field,
     backgroundColor: colors.field,
+  },
+  // Sized by its label, so that large text takes a second row rather than break a word.
+  slot: {
+    flex: undefined,
+    flexGrow: 1,
+    minWidth: touchTarget,
+    maxWidth: '100%',
   },
   segment: {
     flex: undefined,
