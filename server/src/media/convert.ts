@@ -15,7 +15,7 @@ const thumbSide = 480;
 // Some phones write JPEGs that decode well but draw a warning.
 const reading: SharpOptions = { failOn: 'error', autoOrient: true };
 
-// Optimised coding saves little, and holds the whole image in memory.
+// Optimised coding gives smaller files, but holds the whole image in memory.
 const writing = { quality: 85, optimiseCoding: false };
 
 // No image is opened twice, so the cache would only hold memory.
