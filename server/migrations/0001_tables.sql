@@ -224,6 +224,12 @@ CREATE TABLE "webhooks" (
 );
 --> statement-breakpoint
 ALTER TABLE "webhooks" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "bid_tallies" (
+	"request_id" uuid NOT NULL,
+	"count" integer NOT NULL
+);
+--> statement-breakpoint
+ALTER TABLE "bid_tallies" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
 CREATE TABLE "request_tallies" (
 	"brand" text NOT NULL,
 	"day_start" timestamp (3) with time zone NOT NULL,
@@ -241,7 +247,6 @@ CREATE TABLE "requests" (
 	"price_max" bigint NOT NULL,
 	"down_payment" bigint NOT NULL,
 	"term_months" integer NOT NULL,
-	"bid_count" integer DEFAULT 0 NOT NULL,
 	"status" text DEFAULT 'open' NOT NULL,
 	"product_type" text NOT NULL,
 	"brand" text NOT NULL,
@@ -308,6 +313,7 @@ CREATE INDEX "notifications_account_id_created_at_id_index" ON "notifications" U
 CREATE INDEX "notifications_unread" ON "notifications" USING btree ("account_id") WHERE read_at is null;--> statement-breakpoint
 CREATE INDEX "notifications_with_reason" ON "notifications" USING btree ("deal_id") WHERE reason is not null;--> statement-breakpoint
 CREATE INDEX "webhooks_partner_id_next_attempt_at_index" ON "webhooks" USING btree ("partner_id","next_attempt_at");--> statement-breakpoint
+CREATE INDEX "bid_tallies_request_id_index" ON "bid_tallies" USING btree ("request_id");--> statement-breakpoint
 CREATE INDEX "requests_newest" ON "requests" USING btree ("created_at","id") WHERE status = 'open';--> statement-breakpoint
 CREATE INDEX "requests_closing" ON "requests" USING btree ("deadline","id") WHERE status = 'open';--> statement-breakpoint
 CREATE INDEX "requests_awaiting_choice" ON "requests" USING btree ("deadline") WHERE status = 'closed';--> statement-breakpoint
@@ -338,6 +344,8 @@ CREATE POLICY "partner_select" ON "media" AS PERMISSIVE FOR SELECT TO "chulgo_pa
 CREATE POLICY "dealer_all" ON "notifications" AS PERMISSIVE FOR ALL TO "chulgo_dealer" USING ("notifications"."account_id" = (select app.caller_id()));--> statement-breakpoint
 CREATE POLICY "reviewer_all" ON "notifications" AS PERMISSIVE FOR ALL TO "chulgo_reviewer" USING ("notifications"."type" <> 'selection');--> statement-breakpoint
 CREATE POLICY "partner_all" ON "notifications" AS PERMISSIVE FOR ALL TO "chulgo_partner" USING (exists (select from "requests" where "requests"."id" = "notifications"."request_id" offset 0));--> statement-breakpoint
+CREATE POLICY "dealer_select" ON "bid_tallies" AS PERMISSIVE FOR SELECT TO "chulgo_dealer" USING ((select current_setting('app.caller_standing', true) = 'approved'));--> statement-breakpoint
+CREATE POLICY "partner_select" ON "bid_tallies" AS PERMISSIVE FOR SELECT TO "chulgo_partner" USING (exists (select from "requests" where "requests"."id" = "bid_tallies"."request_id" offset 0));--> statement-breakpoint
 CREATE POLICY "dealer_select" ON "request_tallies" AS PERMISSIVE FOR SELECT TO "chulgo_dealer" USING ((select current_setting('app.caller_standing', true) = 'approved'));--> statement-breakpoint
 CREATE POLICY "dealer_select" ON "requests" AS PERMISSIVE FOR SELECT TO "chulgo_dealer" USING ((select current_setting('app.caller_standing', true) = 'approved'));--> statement-breakpoint
 CREATE POLICY "reviewer_select" ON "requests" AS PERMISSIVE FOR SELECT TO "chulgo_reviewer" USING ("requests"."status" = 'selected');--> statement-breakpoint

@@ -34,8 +34,10 @@ BEGIN
     PERFORM app.refuse(obstacle);
   END IF;
 
-  SELECT deadline, status INTO closes_at, stored_status
-  FROM public.requests WHERE id = request FOR NO KEY UPDATE;
+  -- Bids share the request's lock, so they reach the disk together; a decision takes it alone.
+  -- Sharers of a row lock can overtake a waiting decision. The advisory lock keeps them in line.
+  PERFORM pg_advisory_xact_lock_shared(uuid_hash_extended(id, 0)) FROM public.requests WHERE id = request FOR KEY SHARE;
+  SELECT deadline, status INTO closes_at, stored_status FROM public.requests WHERE id = request;
   judged_at := date_trunc('milliseconds', clock_timestamp());
 
   IF closes_at IS NULL THEN
@@ -63,9 +65,16 @@ LANGUAGE plpgsql SECURITY DEFINER SET search_path = '' AS $$
 DECLARE
   change integer := (NEW.status <> 'withdrawn')::integer
     - coalesce(OLD.status <> 'withdrawn', false)::integer;
+  free_tally tid;
 BEGIN
   IF change <> 0 THEN
-    UPDATE public.requests SET bid_count = bid_count + change WHERE id = NEW.request_id;
+    SELECT ctid INTO free_tally FROM public.bid_tallies
+    WHERE request_id = NEW.request_id LIMIT 1 FOR UPDATE SKIP LOCKED;
+    IF FOUND THEN
+      UPDATE public.bid_tallies SET count = count + change WHERE ctid = free_tally;
+    ELSE
+      INSERT INTO public.bid_tallies VALUES (NEW.request_id, change);
+    END IF;
   END IF;
   PERFORM app.queue_webhook(
     NEW.request_id,

@@ -24,10 +24,11 @@ GRANT SELECT ON account_events, suspension_marks TO chulgo_reviewer;
 GRANT SELECT (
   id, product_type, brand, model, "trim", price_min, price_max, term_months, down_payment,
   down_payment_kind, annual_mileage_km, region, region_key, search_text, notes, deadline, status,
-  bid_count, created_at
+  created_at
 ) ON requests TO chulgo_dealer;
 GRANT SELECT (id, brand, model) ON requests TO chulgo_reviewer;
 GRANT SELECT, INSERT, UPDATE (status, selected_bid_id) ON requests TO chulgo_partner;
+GRANT SELECT ON bid_tallies TO chulgo_dealer, chulgo_partner;
 GRANT SELECT ON request_tallies TO chulgo_dealer;
 
 -- Bids

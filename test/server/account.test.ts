@@ -178,7 +178,7 @@ test('a bid that is in flight while its dealer leaves is not left standing', asy
   expect(await leaving).toBe('204');
   expect(
     await server.sql(
-      'select b.status, bid_count from bids b join requests r on r.id = request_id where b.id = $1',
+      'select status, sum(count)::int as bid_count from bids join bid_tallies using (request_id) where id = $1 group by 1',
       [id],
     ),
   ).toEqual([{ status: 'withdrawn', bid_count: 0 }]);

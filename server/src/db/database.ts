@@ -7,6 +7,8 @@ import { Pipeline } from './pipeline';
 import { Transaction } from './transaction';
 
 const transactionTimeoutMs = 9_000;
+// `begin` waits on no lock, so silence this long means that the connection is dead.
+const beginTimeoutMs = 3_000;
 
 const begin = { text: 'begin' };
 const enter = { text: 'select id, standing from app.enter($1, $2)' };
@@ -103,14 +105,13 @@ export class Database implements OnApplicationShutdown {
     const client = await this.pool.connect().catch((error: unknown) => {
       throw new ConnectionLost(error);
     });
-    const watchdog = setTimeout(
-      () => client.connection.stream.destroy(),
-      transactionTimeoutMs,
-    );
+    const hangUp = () => client.connection.stream.destroy();
+    const beginTimer = setTimeout(hangUp, beginTimeoutMs);
+    const watchdog = setTimeout(hangUp, transactionTimeoutMs);
     const pipeline = new Pipeline(client);
     const tx = new Transaction(pipeline.send);
     const opened = Promise.all([
-      tx.send(begin),
+      tx.send(begin).then(() => clearTimeout(beginTimer)),
       caller && this.admit(tx, caller),
     ]);
     opened.catch(ignore);
@@ -122,6 +123,7 @@ export class Database implements OnApplicationShutdown {
       await opened;
       throw error;
     } finally {
+      clearTimeout(beginTimer);
       clearTimeout(watchdog);
       client.release();
     }

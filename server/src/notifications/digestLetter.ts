@@ -30,7 +30,10 @@ const wordings = { en, ko };
 
 const won = (amount: number) => `₩${amount.toLocaleString('en')}`;
 
-function describe(request: QuoteRequest, language: Language): string {
+function describe(
+  request: Omit<QuoteRequest, 'bidCount'>,
+  language: Language,
+): string {
   const { brand, model, productType, priceMin, priceMax, deadline } = request;
   const words = wordings[language];
   return [
@@ -42,7 +45,7 @@ function describe(request: QuoteRequest, language: Language): string {
 
 /** Describes the `listed` requests, and counts the rest of `total`. */
 export function digestLetter(
-  listed: QuoteRequest[],
+  listed: Omit<QuoteRequest, 'bidCount'>[],
   total: number,
   language: Language,
 ): Letter {

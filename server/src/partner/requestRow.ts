@@ -1,4 +1,4 @@
-import { eq, and } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
 import {
   partnerRequestSchema,
   regionKey,
@@ -9,11 +9,11 @@ import { callerId, requests } from '../db/schema';
 import { columnsIn } from '../db/select';
 import type { Transaction } from '../db/transaction';
 import { found } from '../http/refusal';
-import { requestStatus } from '../requests/requestView';
+import { requestColumns } from '../requests/requestView';
 
 export const partnerRequestColumns = {
   ...columnsIn(requests, partnerRequestSchema),
-  status: requestStatus,
+  ...requestColumns,
 };
 
 export const isOurs = eq(requests.partnerId, callerId);
@@ -27,15 +27,17 @@ export function requestRowOf(input: RequestInput) {
   };
 }
 
-/** Waits for the bids in flight, keeps out later ones, and only then reads the request's status. */
+/** Takes alone the locks that `app.admit_bid` shares, and only then reads the request's status. */
 export async function lockRequest(tx: Transaction, id: string) {
   const isIt = and(isOurs, eq(requests.id, id));
   const [, rows] = await Promise.all([
     tx
-      .select({ id: requests.id })
+      .select({
+        turn: sql`pg_advisory_xact_lock(uuid_hash_extended(${requests.id}, 0))`,
+      })
       .from(requests)
       .where(isIt)
-      .for('no key update'),
+      .for('update'),
     tx.select(partnerRequestColumns).from(requests).where(isIt),
   ]);
   return found(rows);

@@ -3,11 +3,12 @@ import { eq, sql, type SQL } from 'drizzle-orm';
 import { now } from '../db/clock';
 import { Database } from '../db/database';
 import { requests } from '../db/schema';
+import { only } from '../db/select';
 import type { Transaction } from '../db/transaction';
 import { Jobs } from '../jobs/jobs.service';
 import { queueWebhook } from '../webhooks/queueWebhook';
 import { expireRequest } from './expireRequest';
-import { isPastChoosing, isStoredAsOpen, requestStatus } from './requestView';
+import { isPastChoosing, isStoredAsOpen, selectRequest } from './requestView';
 
 const batchSize = 25;
 const batchesPerSweep = 20;
@@ -41,18 +42,15 @@ export class DeadlineSweep implements OnModuleInit {
 
   private async settle(tx: Transaction, due: SQL): Promise<number> {
     const rows = await tx
-      .select({
-        id: requests.id,
-        brand: requests.brand,
-        model: requests.model,
-        status: requestStatus,
-      })
+      .select({ id: requests.id })
       .from(requests)
       .where(due)
       .orderBy(requests.deadline)
       .limit(batchSize)
-      .for('no key update', { skipLocked: true });
-    for (const request of rows) {
+      .for('update', { skipLocked: true });
+    for (const { id } of rows) {
+      // Read after the lock, so that a bid committed in between is counted.
+      const request = only(await selectRequest(tx, { id }));
       if (request.status === 'expired') {
         await expireRequest(tx, request);
       } else {

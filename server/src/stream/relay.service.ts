@@ -3,27 +3,17 @@ import {
   type OnModuleDestroy,
   type OnModuleInit,
 } from '@nestjs/common';
-import { eq, sql } from 'drizzle-orm';
 import { concatMap, interval, Subscription } from 'rxjs';
 import { Database } from '../db/database';
-import { prepared } from '../db/prepared';
-import { requests } from '../db/schema';
 import { only } from '../db/select';
 import { Events } from '../events/events.service';
 import type { ServerEvent } from '../events/publish';
 import { Log } from '../log';
-import { requestColumns } from '../requests/requestView';
+import { selectRequest } from '../requests/requestView';
 import { encodeEvent, heartbeat } from './eventStream';
 import { Streams } from './streams.service';
 
 const heartbeatMs = 15_000;
-
-const selectRequest = prepared(db =>
-  db
-    .select(requestColumns)
-    .from(requests)
-    .where(eq(requests.id, sql.placeholder('id'))),
-);
 
 /**
  * Passes events on to streams, in order. Whenever one may have been missed, a

@@ -15,7 +15,7 @@ import {
 } from '@chulgo/domain';
 import { id, instant, stamp, won } from './columns';
 import { partners } from './partners';
-import { allow, callerIsApproved, isCaller } from './policies';
+import { allow, callerIsApproved, isCaller, pointsToVisible } from './policies';
 
 export const requests = pgTable(
   'requests',
@@ -30,8 +30,6 @@ export const requests = pgTable(
     priceMax: won().notNull(),
     downPayment: won().notNull(),
     termMonths: integer().notNull(),
-    /** Kept by a trigger on `bids`. */
-    bidCount: integer().notNull().default(0),
     /** Lags behind the clock until the sweep comes by. Read `requestStatus` instead. */
     status: text({ enum: requestStatuses }).notNull().default('open'),
     productType: text({ enum: productTypes }).notNull(),
@@ -77,5 +75,19 @@ export const requestTallies = pgTable(
   table => [
     primaryKey({ columns: [table.brand, table.dayStart] }),
     allow('dealer', 'select', callerIsApproved),
+  ],
+);
+
+/**
+ * A request's count of bids is the sum of its rows here, kept by a trigger.
+ * Bids that arrive together each take a row, so none waits for another's commit.
+ */
+export const bidTallies = pgTable(
+  'bid_tallies',
+  { requestId: uuid().notNull(), count: integer().notNull() },
+  table => [
+    index().on(table.requestId),
+    allow('dealer', 'select', callerIsApproved),
+    allow('partner', 'select', pointsToVisible(table.requestId, requests.id)),
   ],
 );
