@@ -10,7 +10,7 @@ import { assertRunning, injectFaults, lanes } from './injectors';
 import { startSite } from './rig/site';
 import { summaryOf } from './summary';
 import { watchFeed } from './workload/feed';
-import { reinstateAll } from './workload/market';
+import { reinstateAll, suspendBriefly } from './workload/market';
 import { postLastingRequest, trade, userOf } from './workload/users';
 
 // The seed fixes each user's draws and the faults. How they interleave is up to the machine.
@@ -65,12 +65,19 @@ test('under faults, nothing is lost, late or leaked, and the servers recover by 
   ]);
 
   site.nodes.forEach(assertRunning);
+  // No later restart mends this one for them.
+  site.nodes.forEach(node => node.toDatabase.silence());
   await expectServersReady(site);
-  await reinstateAll(userOf(run, 'reviewer'));
-  // Only a stream that still works can bring this one to its feed.
+  // New work for the job queue, and news that only a working stream can bring.
+  const reviewer = userOf(run, 'reviewer');
+  await suspendBriefly(reviewer);
   await postLastingRequest(run);
+  await expect
+    .poll(() => reinstateAll(reviewer), { timeout: 60_000 })
+    .toEqual([]);
   await expectQueuesEmpty(site);
   await expectFeedsCurrent(feeds);
+  site.nodes.forEach(assertRunning);
 
   console.info(summaryOf(run));
   expect(await violationsIn(run)).toEqual([]);

@@ -31,14 +31,20 @@ async function startNode(databaseUrl, env) {
   return { server, toDatabase, toClients };
 }
 
-/** A whole deployment on loopback, and its users. It lasts until the test ends. */
-export async function startSite() {
+/** A migrated database on a cluster of its own, owned by that cluster's superuser. */
+export async function startDatabase() {
   const cluster = await forThisTest(startCluster());
   const databaseUrl = await createDatabase('chulgo', 'template0', cluster.url);
   await migrate(databaseUrl);
   const db = await forThisTest(new Database(databaseUrl, 3), ({ pool }) =>
     pool.end(),
   );
+  return { cluster, databaseUrl, db };
+}
+
+/** A whole deployment on loopback, and its users. It lasts until the test ends. */
+export async function startSite() {
+  const { cluster, databaseUrl, db } = await startDatabase();
   const sql = async text => (await db.pool.query(text)).rows;
   await sql(await readFile(new URL('./witness.sql', import.meta.url), 'utf8'));
 

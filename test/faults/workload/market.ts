@@ -126,9 +126,11 @@ export async function suspendBriefly(user) {
   await reinstateAll(user);
 }
 
+/** Gives those whom it found suspended. */
 export async function reinstateAll({ call, site }) {
   const path = '/review/dealers?status=suspended';
-  for (const dealer of (await call(site.reviewer, 'GET', path))?.items ?? []) {
+  const suspended = (await call(site.reviewer, 'GET', path))?.items;
+  for (const dealer of suspended ?? []) {
     await call(
       site.reviewer,
       'POST',
@@ -138,4 +140,5 @@ export async function reinstateAll({ call, site }) {
       },
     );
   }
+  return suspended;
 }

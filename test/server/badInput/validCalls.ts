@@ -1,19 +1,13 @@
 import { randomUUID } from 'node:crypto';
-import {
-  newAddress,
-  photoRow,
-  sampleSignUp,
-  signUp,
-} from '../../support/applicants';
 import { ok } from '../../support/client';
 import { advanceDeal, inDays, uploadRow } from '../../support/deals';
 import { redAndBlue, uploadPhoto } from '../../support/photos';
 import {
-  randomPassword,
   sampleBid,
   sampleCustomer,
   sampleRequest,
 } from '../../support/samples';
+import { accountCalls } from './accountCalls';
 
 const terms = sampleBid({ services: [{ type: 'tint', note: '전면 30%' }] });
 const template = {
@@ -66,61 +60,6 @@ function scenesOf(server) {
       actor: await server.reviewer(),
       id: (await server.dealer({ status })).id,
     }),
-  };
-}
-
-function accountCalls(server, { anyone, dealer }) {
-  const unconfirmed = () => dealer({ status: 'draft', emailConfirmed: false });
-  return {
-    'GET /me': [dealer],
-    'DELETE /me': [dealer, ({ actor }) => ({ password: actor.password })],
-    'PUT /me/language': [dealer, () => ({ language: 'ko' })],
-    'PUT /me/application': [
-      unconfirmed,
-      async ({ actor }) => {
-        const { name, phone, dealership, brandAffiliation } = actor;
-        const idCardPath = await photoRow(server, actor, 'idCard');
-        return { name, phone, dealership, brandAffiliation, idCardPath };
-      },
-    ],
-    'PATCH /me/profile': [
-      dealer,
-      () => ({ specialtyBrands: ['Kia'], pushOptIn: { selection: false } }),
-    ],
-    'PUT /me/email': [
-      unconfirmed,
-      ({ actor }) => ({ email: newAddress(), password: actor.password }),
-    ],
-    'PUT /me/password': [
-      dealer,
-      ({ actor }) => ({
-        currentPassword: actor.password,
-        password: randomPassword(),
-      }),
-    ],
-    'POST /auth/signup': [anyone, () => sampleSignUp()],
-    'POST /auth/signin': [
-      dealer,
-      ({ actor: { email, password } }) => ({ email, password }),
-    ],
-    'POST /auth/code': [
-      anyone,
-      () => ({ email: newAddress(), purpose: 'signin' }),
-    ],
-    'POST /auth/reset': [
-      dealer,
-      async ({ actor: { email, post } }) => {
-        await ok(post('/auth/code', { email, purpose: 'reset' }));
-        const code = await server.nextCode(email);
-        return { email, code, password: randomPassword() };
-      },
-    ],
-    'POST /auth/confirm': [
-      async () => ({ actor: await signUp(server) }),
-      async ({ actor }) => ({ code: await server.nextCode(actor.email) }),
-    ],
-    'POST /auth/signout': [dealer],
-    'POST /auth/signout-others': [dealer],
   };
 }
 
