@@ -5,7 +5,6 @@ import { useMetricsQuery } from '../../api/metrics';
 import { QueryState } from '../../components/QueryState';
 import { Screen } from '../../components/Screen';
 import { Segmented } from '../../components/Segmented';
-import { Text } from '../../components/Text';
 import { Breakdowns } from './Breakdowns';
 import { Funnel } from './Funnel';
 import { MetricCards } from './MetricCards';
@@ -19,6 +18,7 @@ export function Dashboard() {
   return (
     <Screen
       title={t('common.tabs.dashboard')}
+      subtitle={t(`dashboard.compared.${period}`)}
       onRefresh={query.refetch}
       toolbar={
         <Segmented
@@ -32,9 +32,6 @@ export function Dashboard() {
         />
       }
     >
-      <Text variant="caption" color="muted">
-        {t(`dashboard.compared.${period}`)}
-      </Text>
       {metrics ? (
         <>
           <MetricCards metrics={metrics} />

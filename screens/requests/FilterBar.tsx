@@ -1,13 +1,13 @@
 import type { TFunction } from 'i18next';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import type { FeedFilter } from '@chulgo/domain';
 import { Chip } from '../../components/Chip';
+import { ChipStrip } from '../../components/ChipStrip';
 import { IconButton } from '../../components/IconButton';
 import { SearchField } from '../../components/SearchField';
 import { useFormat, type Format } from '../../i18n/useFormat';
 import { layout } from '../../styles';
-import { spacing } from '../../theme';
 import { useFilter } from './useFilter';
 
 /** What was chosen in the sheet, each with the change that takes it back. */
@@ -65,13 +65,7 @@ export function FilterBar({ onOpenSheet }: { onOpenSheet(): void }) {
           onPress={onOpenSheet}
         />
       </View>
-      <ScrollView
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        keyboardShouldPersistTaps="handled"
-        style={styles.chips}
-        contentContainerStyle={[layout.row, layout.gutter]}
-      >
+      <ChipStrip>
         {conditions.map(({ label, undo }) => (
           <Chip
             key={label}
@@ -90,11 +84,7 @@ export function FilterBar({ onOpenSheet }: { onOpenSheet(): void }) {
           selected={closingFirst}
           onPress={() => change({ sort: closingFirst ? 'newest' : 'closing' })}
         />
-      </ScrollView>
+      </ChipStrip>
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  chips: { marginHorizontal: -spacing.lg, marginVertical: -spacing.xs },
-});

@@ -1,16 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
 import { formatPhone, type DealerStatus } from '@chulgo/domain';
 import { useDealersInfiniteQuery } from '../../api/review';
 import { Chip } from '../../components/Chip';
+import { ChipStrip } from '../../components/ChipStrip';
 import { EmptyState } from '../../components/EmptyState';
 import { PagedList } from '../../components/PagedList';
 import { Screen } from '../../components/Screen';
 import { SearchField } from '../../components/SearchField';
-import { layout } from '../../styles';
-import { spacing } from '../../theme';
 import { DealerCard } from './DealerCard';
 import { SignOutButton } from './SignOutButton';
 import { StatusBadge } from './StatusBadge';
@@ -48,13 +46,7 @@ export function DealerList() {
             value={q}
             onSearch={setQ}
           />
-          <ScrollView
-            horizontal
-            showsHorizontalScrollIndicator={false}
-            keyboardShouldPersistTaps="handled"
-            style={styles.edgeToEdge}
-            contentContainerStyle={[layout.row, layout.gutter]}
-          >
+          <ChipStrip>
             {mostSoughtFirst.map(each => (
               <Chip
                 key={each}
@@ -63,7 +55,7 @@ export function DealerList() {
                 onPress={() => setStatus(each === status ? undefined : each)}
               />
             ))}
-          </ScrollView>
+          </ChipStrip>
         </>
       }
     >
@@ -99,7 +91,3 @@ export function DealerList() {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  edgeToEdge: { flexGrow: 0, marginHorizontal: -spacing.lg },
-});
