@@ -16,13 +16,14 @@ import { postLastingRequest, trade, userOf } from './workload/users';
 // The seed fixes each user's draws and the faults. How they interleave is up to the machine.
 const {
   SEED = '1',
-  OPERATIONS = '3000',
+  OPERATIONS = '5000',
   FAULTS = '10',
   MINUTES = '30',
 } = process.env;
 
 const watcherCount = 20;
 const faultKinds = Object.values(lanes).flatMap(Object.keys);
+const operationsPerRound = (OPERATIONS / FAULTS) * faultKinds.length;
 
 async function startRun(isDone) {
   const site = await startSite();
@@ -60,7 +61,7 @@ test('under faults, nothing is lost, late or leaked, and the servers recover by 
   await run.together([
     trade(run),
     ...Object.entries(lanes).map(([name, lane]) =>
-      injectFaults(userOf(run, name), lane),
+      injectFaults(userOf(run, name), lane, operationsPerRound),
     ),
   ]);
 
@@ -87,7 +88,7 @@ test('under faults, nothing is lost, late or leaked, and the servers recover by 
 test.each([
   {
     guard: 'row lock',
-    edit: [' FOR NO KEY UPDATE', ''],
+    edit: [/PERFORM pg_advisory_xact_lock_shared[^;]+FOR KEY SHARE;/, ''],
     rule: 'no bid changed once its request was decided',
   },
   {
@@ -101,7 +102,7 @@ test.each([
   const [{ source }] = await run.site.sql(
     "select pg_get_functiondef('app.admit_bid'::regproc) as source",
   );
-  expect(source).toContain(edit[0]);
+  expect(source).toMatch(edit[0]);
   await run.site.sql(source.replace(...edit));
 
   const check = async () => (cases = await rules[rule](run));

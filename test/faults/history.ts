@@ -1,21 +1,29 @@
 import { setTimeout as sleep } from 'node:timers/promises';
-import { clientOf } from '../support/client';
+import { Agent, errors, FormData, request } from 'undici';
 
 const patienceMs = 30_000;
 const backOffMs = 100;
+const dispatcher = new Agent();
 
 export const isConfirmed = call => call.status < 300;
 export const isRefused = call => call.status >= 400 && call.status < 500;
 /** The caller can't tell whether it was carried out. */
 export const isInDoubt = call => !isConfirmed(call) && !isRefused(call);
 
-function answerTo(calling) {
-  return new Promise(resolve => {
-    const timer = setTimeout(resolve, patienceMs, { status: 'hung' });
-    calling
-      .then(resolve, () => resolve({ status: 'lost' }))
-      .finally(() => clearTimeout(timer));
-  });
+async function send(url, { token }, method, input) {
+  try {
+    const { statusCode, body } = await request(url, {
+      dispatcher,
+      method,
+      headers: { authorization: `Bearer ${token}` },
+      body: input instanceof FormData ? input : JSON.stringify(input),
+      headersTimeout: patienceMs,
+    });
+    return { status: statusCode, answer: await body.text() };
+  } catch (error) {
+    const hung = error instanceof errors.HeadersTimeoutError;
+    return { status: hung ? 'hung' : 'lost', answer: '' };
+  }
 }
 
 /** Everything that the site's users did and saw. */
@@ -30,8 +38,11 @@ export function newHistory() {
     /** `writes` names the change that the call asks for, as the checker names those that it finds. Gives the body of a success. */
     async call(node, actor, method, path, { input, writes } = {}) {
       const sentAt = Date.now();
-      const { status, body } = await answerTo(
-        clientOf(node.toClients.url, actor.token).call(method, path, input),
+      const { status, answer } = await send(
+        node.toClients.url + path,
+        actor,
+        method,
+        input,
       );
       const call = {
         actorId: actor.id,
@@ -41,7 +52,7 @@ export function newHistory() {
         sentAt,
         answeredAt: Date.now(),
         status,
-        answer: status === 204 ? '' : JSON.stringify(body) ?? '',
+        answer,
       };
       history.calls.push(call);
       if (isInDoubt(call)) {
@@ -49,7 +60,7 @@ export function newHistory() {
       } else {
         history.operations++;
       }
-      return isConfirmed(call) ? body : undefined;
+      return isConfirmed(call) && answer ? JSON.parse(answer) : undefined;
     },
   };
   return history;

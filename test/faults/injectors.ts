@@ -55,18 +55,24 @@ export const lanes = {
 };
 
 /** Goes round a lane's faults while `goesOn()`, and notes each in the history. */
-export async function injectFaults({ site, history, chance, goesOn }, lane) {
+export async function injectFaults(
+  { site, history, chance, goesOn },
+  lane,
+  operationsPerRound,
+) {
   const kinds = Object.keys(lane);
   const outage = () => sleep(chance.between(200, 4_000));
-  // A round takes about as long in every lane.
-  const calm = () => sleep(chance.between(10_000, 30_000) / kinds.length);
-  await calm();
-  for (let turn = 0; goesOn(); turn++) {
+  for (let turn = 0; ; turn++) {
+    // Paced by work done, so that a slow machine meets the same mix as a fast one.
+    const rounds = (turn + chance.below(100) / 100) / kinds.length;
+    while (goesOn() && history.operations < rounds * operationsPerRound) {
+      await sleep(20);
+    }
+    if (!goesOn()) {
+      return;
+    }
     const kind = kinds[turn % kinds.length];
     history.faults.push({ kind, at: Date.now() });
     await lane[kind]({ site, node: chance.oneOf(site.nodes), outage });
-    if (goesOn()) {
-      await calm();
-    }
   }
 }

@@ -12,11 +12,12 @@ FROM witness.bids
 UNION ALL
 SELECT 'post ' || external_id, at, 'infinity', true FROM witness.requests WHERE status = 'open'
 UNION ALL
-SELECT 'expire ' || id, least(at, deadline), 'infinity', false
-FROM witness.requests WHERE status = 'expired' AND at >= deadline AND bid_count = 0
-UNION ALL
-SELECT 'expire ' || id, at, 'infinity', true
-FROM witness.requests WHERE status = 'expired' AND (at < deadline OR bid_count > 0)
+-- A request that closes with no bids expires by itself.
+SELECT 'expire ' || id, CASE WHEN lapsed THEN deadline ELSE at END, 'infinity', NOT lapsed
+FROM witness.requests r, LATERAL (
+  SELECT at >= deadline AND NOT EXISTS (SELECT FROM bids WHERE request_id = r.id AND status = 'lost')
+) AS cause(lapsed)
+WHERE status = 'expired'
 UNION ALL
 SELECT concat_ws(' ', 'select', b.id, b.revision, b.monthly_payment, b.comment), d.created_at, 'infinity', true
 FROM deals d JOIN bids b ON b.id = d.bid_id

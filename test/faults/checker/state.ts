@@ -26,7 +26,8 @@ const queries = {
       or (b.status = 'withdrawn') <> (w.status = 'withdrawn')`,
 
   'bidCount is right': `
-    select id, bid_count from requests r
+    select id, bid_count from requests r,
+      lateral (select coalesce(sum(count), 0) as bid_count from bid_tallies where request_id = r.id) tally
     where bid_count <> (select count(*) from bids where request_id = r.id and status <> 'withdrawn')`,
 
   'each bidder was notified of the result once': `

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { FormData } from 'undici';
 import { isLive, steps } from '@chulgo/domain';
 import { inDays } from '../../support/deals';
 import { redAndBlue } from '../../support/photos';
