@@ -29,8 +29,10 @@ export const deliveryRules = {
   },
 
   async 'the partner heard of each change, and of nothing else'({ site }) {
-    const { receiver, partner, sql } = site;
-    const heard = new Set(receiver.verified(partner.webhookSecret).map(newsOf));
+    const { receiver, sql } = site;
+    const heard = new Set(
+      receiver.calls.map(({ body }) => newsOf(JSON.parse(body))),
+    );
     const due = new Set((await sql(webhooksDue)).map(({ news }) => news));
     return [...due, ...heard]
       .filter(news => due.has(news) !== heard.has(news))

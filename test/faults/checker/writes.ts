@@ -18,11 +18,17 @@ function byChange(items) {
 export const writeRules = {
   async 'every confirmed write is there'({ site, history }) {
     const madeFor = byChange(await site.sql(changesSql));
+    const callsFor = byChange(history.calls.filter(isConfirmed));
+    // Calls that overlap may take effect in either order.
+    const heldUntil = ({ at, repeatable, undone_by }) => {
+      const [undoing] = callsFor({ change: undone_by });
+      return repeatable ? undoing?.answeredAt ?? Infinity : at;
+    };
     const isThere = call =>
       madeFor(call).some(
         made =>
           notAfter(made.at, call.answeredAt) &&
-          notAfter(call.sentAt, made.holds_until),
+          notAfter(call.sentAt, heldUntil(made)),
       );
     return history.calls.filter(
       call => call.change && isConfirmed(call) && !isThere(call),
