@@ -14,6 +14,10 @@ LANGUAGE sql AS $$
   )::uuid
 $$;
 
+-- What a search is indexed by. Trigrams would miss Korean's many words of two syllables.
+CREATE FUNCTION app.letter_pairs(words text) RETURNS text[] LANGUAGE sql IMMUTABLE
+RETURN ARRAY(SELECT substr(words, place, 2) FROM generate_series(1, length(words) - 1) place);
+
 -- Aborts the transaction. The server answers with this API error code.
 CREATE FUNCTION app.refuse(code text) RETURNS void LANGUAGE plpgsql AS $$
 BEGIN

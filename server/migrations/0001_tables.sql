@@ -290,6 +290,7 @@ CREATE INDEX "account_events_account_id_created_at_index" ON "account_events" US
 CREATE UNIQUE INDEX "accounts_email" ON "accounts" USING btree ("email") WHERE deleted_at is null;--> statement-breakpoint
 CREATE INDEX "accounts_pending" ON "accounts" USING btree ("submitted_at","id") WHERE status = 'pending';--> statement-breakpoint
 CREATE INDEX "accounts_created_at_id_index" ON "accounts" USING btree ("created_at","id");--> statement-breakpoint
+CREATE INDEX "accounts_search" ON "accounts" USING gin (app.letter_pairs(search_text)) WITH (fastupdate=false);--> statement-breakpoint
 CREATE INDEX "accounts_phone_index" ON "accounts" USING btree ("phone");--> statement-breakpoint
 CREATE INDEX "accounts_id_card_hash_index" ON "accounts" USING btree ("id_card_hash");--> statement-breakpoint
 CREATE INDEX "accounts_photo_id_index" ON "accounts" USING btree ("photo_id");--> statement-breakpoint
@@ -322,7 +323,8 @@ CREATE POLICY "dealer_insert" ON "account_events" AS PERMISSIVE FOR INSERT TO "c
 CREATE POLICY "reviewer_all" ON "account_events" AS PERMISSIVE FOR ALL TO "chulgo_reviewer" USING (true);--> statement-breakpoint
 CREATE POLICY "dealer_select" ON "accounts" AS PERMISSIVE FOR SELECT TO "chulgo_dealer" USING ("accounts"."id" = (select app.caller_id()));--> statement-breakpoint
 CREATE POLICY "dealer_update" ON "accounts" AS PERMISSIVE FOR UPDATE TO "chulgo_dealer" USING ("accounts"."id" = (select app.caller_id())) WITH CHECK ("accounts"."status" in ('pending', current_setting('app.caller_standing', true)));--> statement-breakpoint
-CREATE POLICY "reviewer_all" ON "accounts" AS PERMISSIVE FOR ALL TO "chulgo_reviewer" USING ("accounts"."role" = 'dealer' or "accounts"."id" = (select app.caller_id()));--> statement-breakpoint
+CREATE POLICY "reviewer_select" ON "accounts" AS PERMISSIVE FOR SELECT TO "chulgo_reviewer" USING (true);--> statement-breakpoint
+CREATE POLICY "reviewer_update" ON "accounts" AS PERMISSIVE FOR UPDATE TO "chulgo_reviewer" USING ("accounts"."role" = 'dealer' or "accounts"."id" = (select app.caller_id()));--> statement-breakpoint
 CREATE POLICY "partner_select" ON "accounts" AS PERMISSIVE FOR SELECT TO "chulgo_partner" USING ("accounts"."role" = 'dealer' and "accounts"."status" = 'approved' and "accounts"."deleted_at" is null);--> statement-breakpoint
 CREATE POLICY "reviewer_select" ON "suspension_marks" AS PERMISSIVE FOR SELECT TO "chulgo_reviewer" USING (true);--> statement-breakpoint
 CREATE POLICY "dealer_insert" ON "audit_log" AS PERMISSIVE FOR INSERT TO "chulgo_dealer" WITH CHECK ("audit_log"."actor_id" = (select app.caller_id()));--> statement-breakpoint

@@ -4,6 +4,7 @@ REVOKE EXECUTE ON ALL FUNCTIONS IN SCHEMA app FROM PUBLIC;
 GRANT EXECUTE ON FUNCTION app.caller_id, app.new_id, app.enqueue, app.queue_webhook
   TO chulgo_dealer, chulgo_reviewer, chulgo_partner;
 GRANT EXECUTE ON FUNCTION app.admit_bid, app.kst_midnight TO chulgo_dealer;
+GRANT EXECUTE ON FUNCTION app.letter_pairs TO chulgo_dealer, chulgo_reviewer;
 GRANT EXECUTE ON FUNCTION app.hold_approved_dealer TO chulgo_partner;
 
 -- Accounts

@@ -1,14 +1,13 @@
-import { and, eq, not, sql } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
 import {
   historyEntrySchema,
-  liveStages,
   type HistoryEntry,
   type Page,
   type PageQuery,
 } from '@chulgo/domain';
 import { keyset, toPage } from '../db/paging';
 import { accountEvents, deals, requests } from '../db/schema';
-import { columnsIn, isAnyOf } from '../db/select';
+import { columnsIn } from '../db/select';
 import type { Transaction } from '../db/transaction';
 
 const blank = {
@@ -36,6 +35,22 @@ export async function readHistory(
 ): Promise<Page<HistoryEntry>> {
   const isTheirs = eq(deals.dealerId, dealerId);
   const itsRequest = eq(requests.id, deals.requestId);
+  // One stage at a time, because the index is in order of time only within a stage.
+  const endings = (stage: 'delivered' | 'cancelled') =>
+    tx
+      .select({
+        ...vehicle,
+        id: deals.id,
+        kind: sql<typeof stage>`${deals.stage}`,
+        reason: deals.cancelReason,
+        cancelledBy: deals.cancelledBy,
+        createdAt: deals.stageChangedAt,
+      })
+      .from(deals)
+      .innerJoin(requests, itsRequest)
+      .where(and(isTheirs, eq(deals.stage, stage), byEnding.after(cursor)))
+      .orderBy(...byEnding.order)
+      .limit(limit + 1);
   const kinds = await Promise.all([
     tx
       .select(columnsIn(accountEvents, historyEntrySchema))
@@ -55,26 +70,8 @@ export async function readHistory(
       .where(and(isTheirs, byWin.after(cursor)))
       .orderBy(...byWin.order)
       .limit(limit + 1),
-    tx
-      .select({
-        ...vehicle,
-        id: deals.id,
-        kind: sql<'delivered' | 'cancelled'>`${deals.stage}`,
-        reason: deals.cancelReason,
-        cancelledBy: deals.cancelledBy,
-        createdAt: deals.stageChangedAt,
-      })
-      .from(deals)
-      .innerJoin(requests, itsRequest)
-      .where(
-        and(
-          isTheirs,
-          not(isAnyOf(deals.stage, liveStages)),
-          byEnding.after(cursor),
-        ),
-      )
-      .orderBy(...byEnding.order)
-      .limit(limit + 1),
+    endings('delivered'),
+    endings('cancelled'),
   ]);
   const entries = kinds
     .flat()

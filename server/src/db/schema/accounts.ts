@@ -78,6 +78,9 @@ export const accounts = pgTable(
       .on(table.submittedAt, table.id)
       .where(sql`status = 'pending'`),
     index().on(table.createdAt, table.id),
+    index('accounts_search')
+      .using('gin', sql`app.letter_pairs(search_text)`)
+      .with({ fastupdate: false }),
     index().on(table.phone),
     index().on(table.idCardHash),
     index().on(table.photoId),
@@ -89,9 +92,11 @@ export const accounts = pgTable(
       isCaller(table.id),
       sql`${table.status} in ('pending', ${callerStanding})`,
     ),
+    // Any other condition would keep a search from using its index.
+    allow('reviewer', 'select', sql`true`),
     allow(
       'reviewer',
-      'all',
+      'update',
       sql`${table.role} = 'dealer' or ${isCaller(table.id)}`,
     ),
     allow(
