@@ -17,7 +17,6 @@ const figuresSchema = z.object({
   avgResponseMin: z.number().nullable(),
   expectedRevenue: z.int(),
 });
-export type Figures = z.infer<typeof figuresSchema>;
 
 export const responseSpeeds = [
   'under10min',

@@ -21,11 +21,6 @@ function driverErrorOf(
   return error instanceof Error ? driverErrorOf(error.cause) : undefined;
 }
 
-export function violates(error: unknown, constraint: string): boolean {
-  const cause = driverErrorOf(error);
-  return isFromDatabase(cause) && cause.constraint === constraint;
-}
-
 const raisedByAppRefuse = 'CH001';
 // Lost connections, read-only standbys, idle and statement timeouts, deadlocks, lack of resources, shutdowns.
 const passingTrouble = /^(08|25006|25P03|40|53|55|57|58)/;
