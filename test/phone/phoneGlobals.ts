@@ -1,7 +1,7 @@
 /* eslint-disable @react-native/no-deep-imports -- A phone has these as globals, so they are not exported. */
 import FormData from 'react-native/Libraries/Network/FormData';
 import XMLHttpRequest from 'react-native/Libraries/Network/XMLHttpRequest';
-import { limitIntlToHermes } from '../support/hermesIntl';
+import { limitIntlToHermes } from '../../dev/hermesIntl';
 
 /** Replaces Node's globals with those that the app finds on a phone. */
 export function installPhoneGlobals() {

@@ -1,11 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import { chromium } from 'playwright-core';
-import { preview } from 'vite';
 import { afterAll, afterEach, beforeAll, expect, inject } from 'vitest';
 import type { Controls } from '../../dev/browser/controls';
 import { storageKeys } from '../../dev/browser/storageKeys';
-import { phoneNetwork } from '../../dev/vite/phoneNetwork';
-import { limitIntlToHermes } from './hermesIntl';
+import { serveApp } from '../../dev/vite/builtApp';
+import { limitIntlToHermes } from '../../dev/hermesIntl';
 import { Phone } from './phone';
 
 interface PhoneOptions {
@@ -44,13 +43,7 @@ export function usePhones(server: { url: string }) {
     const { outDir } = inject('browser');
     [browser, site] = await Promise.all([
       launchChromium(),
-      preview({
-        configFile: false,
-        appType: 'mpa',
-        build: { outDir },
-        preview: { host: '127.0.0.1', port: 0 },
-        plugins: [phoneNetwork(() => server.url)],
-      }),
+      serveApp(outDir, () => server.url),
     ]);
   });
 

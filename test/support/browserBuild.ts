@@ -1,9 +1,8 @@
 import { rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { build, mergeConfig } from 'vite';
-import { appConfig } from '../../dev/vite/appConfig';
-import { findChromium } from './chromium';
+import { buildApp } from '../../dev/vite/builtApp';
+import { findChromium } from '../../dev/chromium';
 import { randomName } from './samples';
 
 /** Vitest's global set-up: builds the app once for all browser tests of a run. */
@@ -19,19 +18,7 @@ export default async function setup(project) {
   }
 
   const outDir = join(tmpdir(), randomName('chulgo_browser'));
-  const config = appConfig('production');
-  await build(
-    mergeConfig(config, {
-      logLevel: 'error',
-      build: {
-        outDir,
-        target: 'esnext',
-        minify: false,
-        reportCompressedSize: false,
-        rolldownOptions: { input: join(config.root, 'browser/index.html') },
-      },
-    }),
-  );
+  await buildApp(outDir);
   project.provide('browser', { chromiumPath, outDir });
   return () => rm(outDir, { recursive: true });
 }

@@ -9,7 +9,7 @@ export function limitIntlToHermes() {
     'RelativeTimeFormat',
     'Segmenter',
   ]) {
-    delete Intl[part];
+    Reflect.deleteProperty(Intl, part);
   }
   Intl.NumberFormat = new Proxy(Intl.NumberFormat, {
     construct(NumberFormat, [locale, options]) {
