@@ -76,9 +76,9 @@ export default {
     },
     summary: '{{bids}} and {{selected}} selected. {{busiest}}',
     busiest: {
-      hour: 'You bid most in the hour from {{when}} ({{total}}).',
-      day: 'You bid most on {{when}} ({{total}}).',
-      week: 'You bid most in the week of {{when}} ({{total}}).',
+      hour: 'Your busiest hour began at {{when}}, with {{bids}}.',
+      day: 'Your busiest day was {{when}}, with {{bids}}.',
+      week: 'Your busiest week began on {{when}}, with {{bids}}.',
     },
     empty: 'No bids in this period',
     emptyDetail: 'Your trend starts with your next bid.',

@@ -74,9 +74,9 @@ export default {
     unit: { hour: '시간대별 건수', day: '일별 건수', week: '주별 건수' },
     summary: '{{bids}}, 낙찰 {{selected}}건. {{busiest}}',
     busiest: {
-      hour: '{{when}}부터 한 시간 동안 가장 많이 입찰했어요({{total}}건).',
-      day: '{{when}}에 가장 많이 입찰했어요({{total}}건).',
-      week: '{{when}} 주간에 가장 많이 입찰했어요({{total}}건).',
+      hour: '{{when}} 시간대가 {{bids}}으로 가장 많았어요.',
+      day: '{{when}}이 {{bids}}으로 가장 많았어요.',
+      week: '{{when}} 주간이 {{bids}}으로 가장 많았어요.',
     },
     empty: '이 기간에는 입찰이 없어요',
     emptyDetail: '입찰하면 여기에 추이가 그려져요.',

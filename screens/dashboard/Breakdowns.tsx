@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import type { Metrics } from '@chulgo/domain';
 import { Card } from '../../components/Card';
 import { Text } from '../../components/Text';
@@ -58,7 +58,9 @@ function Breakdown<Key extends string>({ title, rows, labelOf }: Props<Key>) {
                   bids: format.number(bids),
                 })}
               </Text>
-              <Text variant="figure">{rateText(conversionRate, format)}</Text>
+              <Text variant="figure" style={styles.rate}>
+                {rateText(conversionRate, format)}
+              </Text>
             </View>
           </View>
           <Bar thin value={selected} full={bids} color="success" />
@@ -67,3 +69,7 @@ function Breakdown<Key extends string>({ title, rows, labelOf }: Props<Key>) {
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  rate: { minWidth: 48, textAlign: 'right' },
+});

@@ -1,4 +1,5 @@
-import { useState } from 'react';
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { periods, type Period } from '@chulgo/domain';
 import { useMetricsQuery } from '../../api/metrics';
@@ -14,12 +15,18 @@ export function Dashboard() {
   const { t } = useTranslation();
   const [period, setPeriod] = useState<Period>('month');
   const query = useMetricsQuery(period);
-  const metrics = query.currentData;
+  const { currentData: metrics, refetch } = query;
+  // The tab stays mounted, and a request that arrives meanwhile refreshes only the feed.
+  useFocusEffect(
+    useCallback(() => {
+      refetch();
+    }, [refetch]),
+  );
   return (
     <Screen
       title={t('common.tabs.dashboard')}
       subtitle={t(`dashboard.compared.${period}`)}
-      onRefresh={query.refetch}
+      onRefresh={refetch}
       toolbar={
         <Segmented
           label={t('dashboard.period')}

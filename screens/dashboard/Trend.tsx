@@ -35,6 +35,8 @@ export function Trend({ metrics }: { metrics: Metrics }) {
     );
   }
 
+  const bidsText = (count: number) =>
+    t('dashboard.bids', { count, total: format.number(count) });
   const labelOf = trendStep === 'hour' ? kstTime : format.day;
   return (
     <Card title={title} aside={<Legend />}>
@@ -44,14 +46,11 @@ export function Trend({ metrics }: { metrics: Metrics }) {
       <TrendChart trend={trend} labelOf={labelOf} />
       <Text variant="caption">
         {t('dashboard.trend.summary', {
-          bids: t('dashboard.bids', {
-            count: metrics.bids,
-            total: format.number(metrics.bids),
-          }),
+          bids: bidsText(metrics.bids),
           selected: format.number(metrics.selected),
           busiest: t(`dashboard.trend.busiest.${trendStep}`, {
             when: labelOf(busiest.start),
-            total: format.number(busiest.bids),
+            bids: bidsText(busiest.bids),
           }),
         })}
       </Text>

@@ -48,7 +48,7 @@ export function NoticeCard({ notice, isNew }: Props) {
       ? format.ago(createdAt, now)
       : format.date(createdAt),
   );
-  const spoken = [isNew && t('inbox.new'), title, vehicle, why, when];
+  const spoken = [title, vehicle, why, isNew && t('inbox.new'), when];
   return (
     <Card
       onPress={open}
@@ -64,7 +64,7 @@ export function NoticeCard({ notice, isNew }: Props) {
       >
         <Icon name={icon} color={ink} />
       </View>
-      <View style={[layout.fill, styles.lines]}>
+      <View style={[layout.fill, layout.tight]}>
         <Text variant="strong">{title}</Text>
         {vehicle ? <Text>{vehicle}</Text> : null}
         {why ? <Text variant="caption">{why}</Text> : null}
@@ -99,5 +99,4 @@ const styles = StyleSheet.create({
     alignSelf: 'flex-start',
     borderRadius: radius.pill,
   },
-  lines: { gap: 2 },
 });

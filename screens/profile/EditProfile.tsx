@@ -1,13 +1,7 @@
-import { zodResolver } from '@hookform/resolvers/zod';
-import { Controller, useForm } from 'react-hook-form';
+import { Controller } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import {
-  formatPhone,
-  limits,
-  profileInputSchema,
-  type Me,
-} from '@chulgo/domain';
+import { limits, type Me } from '@chulgo/domain';
 import { useUpdateProfileMutation } from '../../api/account';
 import { BrandChips } from '../../components/BrandChips';
 import { Field } from '../../components/Field';
@@ -23,10 +17,7 @@ import { useAppSelector } from '../../store/hooks';
 import { selectMe } from '../../store/session';
 import { layout } from '../../styles';
 import { PhotoCard } from './PhotoCard';
-
-const formSchema = profileInputSchema
-  .pick({ specialtyBrands: true, intro: true, dealership: true, phone: true })
-  .required();
+import { useProfileForm } from './useProfileForm';
 
 export function EditProfile() {
   const me = useAppSelector(selectMe);
@@ -37,15 +28,7 @@ function ProfileForm({ me }: { me: Me }) {
   const { t } = useTranslation();
   const format = useFormat();
   const [updateProfile] = useUpdateProfileMutation();
-  const form = useForm({
-    resolver: zodResolver(formSchema),
-    defaultValues: {
-      specialtyBrands: me.specialtyBrands,
-      intro: me.intro,
-      dealership: me.dealership,
-      phone: formatPhone(me.phone),
-    },
-  });
+  const form = useProfileForm(me);
   const { control } = form;
   const leaveSaved = useLeaveGuard(form.formState.isDirty);
   const submit = useSubmit(form, async input => {
