@@ -1,12 +1,4 @@
 import { addDays, dayMs, hourMs, kstDate, kstMidnight } from '@chulgo/domain';
-import {
-  bids,
-  deals,
-  media,
-  notifications,
-  requests,
-  timelineEntries,
-} from '../../server/src/db/schema';
 import type { Transaction } from '../../server/src/db/transaction';
 import { mainDealer, rivalDealer } from '../sample/accounts';
 import { between, chance, oneOf } from '../sample/chance';
@@ -14,7 +6,7 @@ import { sampleRequest } from '../sample/requests';
 import { vehicles } from '../sample/vehicles';
 import type { Bidder } from './accounts';
 import { endAuction, openAuction, type Market } from './auction';
-import { insertAll } from './rows';
+import { insertAuctions } from './insertAuctions';
 
 const historyDays = 93;
 const requestsPerDay = 5;
@@ -72,36 +64,5 @@ export async function addHistory(tx: Transaction, market: Market) {
       liveDealAges.map(age => pastAuction(market, now - age * dayMs, bidder)),
     );
 
-  const auctions = [...everyday, ...staged];
-  const wins = auctions.flatMap(({ won }) => won ?? []);
-  await insertAll(
-    tx,
-    requests,
-    auctions.map(each => each.request),
-  );
-  await insertAll(
-    tx,
-    bids,
-    auctions.flatMap(each => each.bids),
-  );
-  await insertAll(
-    tx,
-    deals,
-    wins.map(each => each.deal),
-  );
-  await insertAll(
-    tx,
-    timelineEntries,
-    wins.flatMap(each => each.timeline),
-  );
-  await insertAll(
-    tx,
-    media,
-    wins.flatMap(each => each.photos),
-  );
-  await insertAll(
-    tx,
-    notifications,
-    auctions.flatMap(each => each.notifications),
-  );
+  await insertAuctions(tx, [...everyday, ...staged]);
 }

@@ -1,12 +1,13 @@
 import { and, eq, gt } from 'drizzle-orm';
 import { hourMs, minuteMs } from '@chulgo/domain';
-import { bids, requests } from '../../server/src/db/schema';
+import { requests } from '../../server/src/db/schema';
 import type { Transaction } from '../../server/src/db/transaction';
 import { mainDealer } from '../sample/accounts';
 import { between, chance } from '../sample/chance';
 import { sampleRequest } from '../sample/requests';
 import { openAuction, type Market } from './auction';
-import { insertAll, iso } from './rows';
+import { insertAuctions } from './insertAuctions';
+import { iso } from './rows';
 
 /** More than a page of the feed. */
 const openCount = 40;
@@ -35,14 +36,5 @@ export async function topUpOpenRequests(tx: Transaction, market: Market) {
       );
     },
   );
-  await insertAll(
-    tx,
-    requests,
-    auctions.map(each => each.request),
-  );
-  await insertAll(
-    tx,
-    bids,
-    auctions.flatMap(each => each.bids),
-  );
+  await insertAuctions(tx, auctions);
 }
