@@ -91,6 +91,6 @@ const useStyles = makeStyles(({ colors }) => ({
     borderRadius: radius.card,
     backgroundColor: colors.surface,
   },
-  content: { gap: spacing.md, padding },
-  buttons: { flexWrap: 'wrap-reverse', padding, paddingTop: 0 },
+  content: { gap: spacing.md, padding, paddingBottom: spacing.sm },
+  buttons: { flexWrap: 'wrap-reverse', padding, paddingTop: spacing.md },
 }));

@@ -13,6 +13,9 @@ interface Props {
   color?: ColorName;
 }
 
+/** Gives a long email address a place to wrap other than mid-word. */
+const wrapBeforeAt = (text: string) => text.replace('@', '\u200B@');
+
 export function Row({ label, value, figure, color }: Props) {
   return (
     <View accessible style={[layout.spread, styles.row]}>
@@ -27,7 +30,7 @@ export function Row({ label, value, figure, color }: Props) {
           color={color}
           style={styles.value}
         >
-          {value}
+          {typeof value === 'string' ? wrapBeforeAt(value) : value}
         </Text>
       )}
     </View>

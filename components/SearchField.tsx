@@ -10,14 +10,20 @@ const pauseMs = 250;
 const searchSchema = text(limits.label);
 
 interface Props {
-  /** Also the placeholder. */
   label: string;
+  /** For a label too long for a narrow phone. */
+  placeholder?: string;
   value: string;
   /** Called once typing pauses, and at once when the field is cleared. */
   onSearch(query: string): void;
 }
 
-export function SearchField({ label, value, onSearch }: Props) {
+export function SearchField({
+  label,
+  placeholder = label,
+  value,
+  onSearch,
+}: Props) {
   const { t } = useTranslation();
   const format = useFormat();
   const [typed, setTyped] = useState(value);
@@ -51,7 +57,7 @@ export function SearchField({ label, value, onSearch }: Props) {
       <Input
         role="searchbox"
         aria-label={label}
-        placeholder={label}
+        placeholder={placeholder}
         icon="search-outline"
         enterKeyHint="search"
         autoCapitalize="none"

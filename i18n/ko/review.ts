@@ -86,7 +86,7 @@ export default {
     emptyDetail: '딜러가 가입하면 여기에 나타나요.',
     noMatchTitle: '조건에 맞는 딜러가 없어요',
     noMatchDetail: '검색어나 상태를 바꿔 보세요.',
-    clear: '필터 초기화',
+    clear: '필터 지우기',
     openApplication: '신청서 심사',
     suspendedFor: '정지 사유',
     rejectedFor: '반려 사유',

@@ -54,13 +54,18 @@ export function FilterBar({ onOpenSheet }: { onOpenSheet(): void }) {
         <View style={layout.fill}>
           <SearchField
             label={t('requests.search')}
+            placeholder={t('requests.searchShort')}
             value={filter.q ?? ''}
             onSearch={q => change({ q })}
           />
         </View>
         <IconButton
           icon="options-outline"
-          label={t('requests.filters')}
+          label={
+            conditions.length > 0
+              ? t('requests.filtersInUse', { total: conditions.length })
+              : t('requests.filters')
+          }
           count={conditions.length}
           onPress={onOpenSheet}
         />

@@ -74,7 +74,7 @@ test('the sheet, the search and the chips narrow the feed, and are kept through 
   await lists(phone, 'Sorento');
   await phone.tap('Remove Busan');
   await phone.sees('Up to ₩46M');
-  await phone.tap('Filters');
+  await phone.tap(/^Filters/);
   await phone.tap('Reset');
   await phone.tap('Apply');
   await lists(phone, 'Sorento', 'X5');
