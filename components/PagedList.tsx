@@ -6,6 +6,7 @@ import { failureOf } from '../api/failure';
 import { layout } from '../styles';
 import { Banner } from './Banner';
 import { failureMessage } from './failures';
+import { listWindow } from './listWindow';
 import { Placeholder } from './Placeholder';
 import { QueryState, type Query } from './QueryState';
 import { usePullToRefresh } from './usePullToRefresh';
@@ -48,6 +49,7 @@ export function PagedList<Item extends { id: string }>({
 
   return (
     <FlatList
+      {...listWindow}
       data={rows}
       tabIndex={0}
       contentContainerStyle={layout.page}

@@ -1,3 +1,4 @@
+import { weakMapMemoize } from '@reduxjs/toolkit';
 import { useTheme } from '@rneui/themed';
 import { StyleSheet, Text as NativeText, type TextProps } from 'react-native';
 import { fonts, type ColorName } from '../theme';
@@ -34,6 +35,10 @@ const korean = StyleSheet.create({
   strong: { fontFamily: fonts.koreanStrong },
 });
 
+const inkOf = weakMapMemoize(
+  (color: string) => StyleSheet.create({ ink: { color } }).ink,
+);
+
 const hangul = /[\u1100-\u11FF\u3130-\u318F\uAC00-\uD7A3]/;
 
 type TextVariant = keyof typeof variants;
@@ -68,7 +73,7 @@ export function Text({
       style={[
         variants[variant],
         hasHangul && korean[weight],
-        { color: theme.colors[color] },
+        inkOf(theme.colors[color]),
         style,
       ]}
     />

@@ -49,7 +49,8 @@ export function numberFormats(t: TFunction, language: Language) {
     },
     /** Takes points, not a fraction: 45.5 is 45.5%. */
     percent: (points: number, decimals = 2) => `${number(points, decimals)}%`,
-    months: (count: number) => t('format.months', { count }),
+    months: (value: number) =>
+      t(value === 1 ? 'format.month' : 'format.months', { value }),
     km: (distance: number) => t('format.km', { distance: number(distance) }),
   };
 }

@@ -36,12 +36,8 @@ export function timeFormats(t: TFunction, language: Language) {
       .slice(largest, largest + unitCount)
       .flatMap(({ name, size, within }) => {
         const value = Math.floor((ms % within) / size);
-        // Without Intl.PluralRules a `count` costs i18next a thrown error, and only days need one.
-        const words =
-          name === 'days'
-            ? t('format.days', { count: value })
-            : t(`format.${name}`, { value });
-        return value ? [words] : [];
+        const unit = name === 'days' && value === 1 ? 'day' : name;
+        return value ? [t(`format.${unit}`, { value })] : [];
       })
       .join(' ');
   }

@@ -1,4 +1,4 @@
-import { useTranslation } from 'react-i18next';
+import { useSyncExternalStore } from 'react';
 import {
   brandLabel,
   isFieldCode,
@@ -30,6 +30,13 @@ export const formats = { en: formatsIn('en'), ko: formatsIn('ko') };
 
 export type Format = (typeof formats)[Language];
 
+function onLanguageChange(listener: () => void) {
+  i18n.on('languageChanged', listener);
+  return () => i18n.off('languageChanged', listener);
+}
+
+/** `useTranslation` would copy the i18next instance for each component that asks. */
 export function useFormat(): Format {
-  return formats[languageFor([useTranslation().i18n.language])];
+  const tag = useSyncExternalStore(onLanguageChange, () => i18n.language);
+  return formats[languageFor([tag])];
 }

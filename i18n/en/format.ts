@@ -1,10 +1,11 @@
+// Every card has these. They take no `count`, which without Intl.PluralRules costs i18next a thrown error.
 export default {
   won: '₩{{amount}}',
-  months_one: '{{count}} month',
-  months_other: '{{count}} months',
+  month: '{{value}} month',
+  months: '{{value}} months',
   km: '{{distance}} km',
-  days_one: '{{count}} day',
-  days_other: '{{count}} days',
+  day: '{{value}} day',
+  days: '{{value}} days',
   hours: '{{value}} hr',
   minutes: '{{value}} min',
   seconds: '{{value}} sec',

@@ -2,11 +2,11 @@ import type en from '../en/format';
 
 export default {
   won: '{{amount}}원',
-  months_one: '{{count}}개월',
-  months_other: '{{count}}개월',
+  month: '{{value}}개월',
+  months: '{{value}}개월',
   km: '{{distance}}km',
-  days_one: '{{count}}일',
-  days_other: '{{count}}일',
+  day: '{{value}}일',
+  days: '{{value}}일',
   hours: '{{value}}시간',
   minutes: '{{value}}분',
   seconds: '{{value}}초',

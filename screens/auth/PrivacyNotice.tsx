@@ -38,7 +38,7 @@ export function PrivacyNotice() {
                   label={t(`privacy.${period}.what`)}
                   detail={t(`privacy.${period}.until`, {
                     days: t('format.days', {
-                      count: operator.retentionDays[period],
+                      value: operator.retentionDays[period],
                     }),
                   })}
                 />

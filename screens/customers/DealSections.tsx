@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { SectionList, StyleSheet, View } from 'react-native';
+import { listWindow } from '../../components/listWindow';
 import { ListEnd } from '../../components/PagedList';
 import { QueryState } from '../../components/QueryState';
 import { usePullToRefresh } from '../../components/usePullToRefresh';
@@ -21,6 +22,7 @@ export function DealSections({ query, sections, empty, footer }: Props) {
   const refreshControl = usePullToRefresh(query.refetch);
   return (
     <SectionList
+      {...listWindow}
       sections={sections.filter(section => section.data.length > 0)}
       keyExtractor={({ deal }) => deal.id}
       renderItem={({ item }) => <DealCard {...item} />}

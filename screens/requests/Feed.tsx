@@ -14,6 +14,7 @@ import {
   type NativeSyntheticEvent,
 } from 'react-native';
 import type { FeedRow } from '@chulgo/domain';
+import { listWindow } from '../../components/listWindow';
 import { usePullToRefresh } from '../../components/usePullToRefresh';
 import { loadFeed } from '../../store/feed/load';
 import { selectFeedRows, selectFilter } from '../../store/feed/selectors';
@@ -82,11 +83,7 @@ export const Feed = memo(() => {
         testID="feed"
         data={rows}
         renderItem={renderRow}
-        initialNumToRender={6}
-        // Each batch has a fixed cost, and the list fills a visible gap at once anyway.
-        maxToRenderPerBatch={8}
-        updateCellsBatchingPeriod={500}
-        windowSize={7}
+        {...listWindow}
         maintainVisibleContentPosition={scrolled ? holdPosition : undefined}
         onScroll={onScroll}
         onEndReached={loadMore}
