@@ -52,8 +52,8 @@ export const ticksSlice = createSlice({
         state.refused.push({ ...sent, failure });
       }
     },
-    refusalsSeen(state) {
-      state.refused = [];
+    refusalsSeen(state, { payload: dealId }: PayloadAction<string>) {
+      state.refused = state.refused.filter(tick => tick.dealId !== dealId);
     },
   },
   extraReducers: builder =>

@@ -40,7 +40,7 @@ function Refusal({ dealId }: { dealId: string }) {
       message={deal ? `${format.vehicle(deal)}: ${reason}` : reason}
       action={{
         title: t('customers.checklist.understood'),
-        onPress: () => dispatch(refusalsSeen()),
+        onPress: () => dispatch(refusalsSeen(dealId)),
       }}
     />
   );

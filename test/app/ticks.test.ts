@@ -2,6 +2,7 @@ import { setUpStore } from './rig/storeRig';
 import { moveDeal } from '../../store/tickQueue';
 import {
   checklistWith,
+  refusalsSeen,
   selectQueuedTicks,
   selectRefusedTicks,
   tickQueued,
@@ -81,4 +82,14 @@ test('a refused tick is kept for the dealer to see, and holds up no other', asyn
   expect(rig.select(selectRefusedTicks)).toMatchObject([
     { type: 'tint', failure: { code: 'deal_final' } },
   ]);
+});
+
+test('reading one deal’s refusal leaves another’s on show', async () => {
+  rig.server.routes[tickRoute('tint')] = refuse('deal_final');
+  rig.server.routes['PUT /deals/other/checklist/ppf'] = refuse('conflict');
+  tick('tint', true);
+  rig.dispatch(tickQueued({ dealId: 'other', type: 'ppf', done: true }));
+  await rig.shows(selectQueuedTicks, []);
+  rig.dispatch(refusalsSeen(deal.id));
+  expect(rig.select(selectRefusedTicks)).toMatchObject([{ dealId: 'other' }]);
 });
