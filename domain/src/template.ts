@@ -55,6 +55,26 @@ export const templateSchema = templateFields.extend({
 });
 export type BidTemplate = z.infer<typeof templateSchema>;
 
+/**
+ * What a template's payment is quoted for after an edit. A new payment is for
+ * the term typed beside it. The form names no car, so the rest stays: without
+ * it, the payment would go unquestioned on every request.
+ */
+export function templateBasisAfter(
+  {
+    quotedFor,
+    monthlyPayment,
+  }: Pick<BidTemplate, 'quotedFor' | 'monthlyPayment'>,
+  edited: Pick<BidTemplate, 'monthlyPayment' | 'termMonths'>,
+): QuoteBasis | null {
+  if (!quotedFor || edited.monthlyPayment === null) {
+    return null;
+  }
+  return edited.monthlyPayment === monthlyPayment
+    ? quotedFor
+    : { ...quotedFor, termMonths: edited.termMonths ?? quotedFor.termMonths };
+}
+
 /** A template holds its residual in one unit, so setting either clears the other. An instalment has none. */
 export function templateResidualAfter(
   saved: TemplatePatch,

@@ -6,6 +6,7 @@ import { View } from 'react-native';
 import {
   limits,
   productTypes,
+  templateBasisAfter,
   templateSchema,
   type BidTemplate,
   type ProductType,
@@ -79,7 +80,9 @@ function Form({ template }: { template?: BidTemplate }) {
   const submit = useSubmit(
     form,
     async ({ name, productType, ...terms }) => {
-      await save({ name, productType, ...templateTermsOf(terms) });
+      const edited = templateTermsOf(terms);
+      const quotedFor = template && templateBasisAfter(template, edited);
+      await save({ name, productType, ...edited, quotedFor });
       leaveSaved();
     },
     wording,

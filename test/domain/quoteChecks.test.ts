@@ -4,6 +4,7 @@ import {
   changedSinceQuoted,
   likelyPayment,
   productTypes,
+  templateBasisAfter,
 } from '@chulgo/domain';
 import { marketQuotes } from './marketQuotes';
 
@@ -88,4 +89,17 @@ test('what is unknown, or the kind of a zero down payment, is no difference', ()
       36,
     ),
   ).toEqual([]);
+});
+
+test('a template’s basis takes the new term only with a new payment, and goes with the payment', () => {
+  const quotedFor = { priceMax: 50_000_000, termMonths: 36 };
+  const after = (monthlyPayment, termMonths) =>
+    templateBasisAfter(
+      { monthlyPayment: 880_000, quotedFor },
+      { monthlyPayment, termMonths },
+    );
+  expect(after(880_000, 48)).toEqual(quotedFor);
+  expect(after(740_000, 48)).toEqual({ ...quotedFor, termMonths: 48 });
+  expect(after(740_000, null)).toEqual(quotedFor);
+  expect(after(null, 36)).toBeNull();
 });
