@@ -121,3 +121,14 @@ export function readBackWon(amount: number): string {
 export function amountIfManMeant(amount: number): number | null {
   return amount > 0 && amount < man ? amount * man : null;
 }
+
+/** The same for a field's text, where 45.5 is no amount by itself and may be 45.5만. */
+export function typedIfManMeant(typed: string): number | null {
+  const amount = parseWon(typed);
+  if (amount !== null) {
+    return amountIfManMeant(amount);
+  }
+  const meant = parseWon(`${typed.trim()}만`);
+  const isFraction = /\d\.\d+$/.test(numberText(typed));
+  return isFraction && meant && meant < eok ? meant : null;
+}

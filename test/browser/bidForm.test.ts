@@ -68,6 +68,7 @@ test('each amount and percentage is read back, or its fault is named', async () 
     'Residual value': '2,251만 2345',
     Discount: '백오십만',
   });
+  await expect.poll(() => phone.control('₩').isChecked()).toBe(true);
   await phone.tap('₩');
   await phone.sees(
     'That is ₩88. Did you mean 88만 원?',

@@ -8,6 +8,7 @@ import {
   readWon,
   typedMonths,
   typedWon,
+  typedIfManMeant,
 } from '@chulgo/domain';
 import {
   percentSamples,
@@ -151,6 +152,21 @@ test('only 1 to 9,999 won may have meant 만', () => {
     99_990_000,
     null,
   ]);
+});
+
+test.each([
+  ['45', 450_000],
+  ['45.5', 455_000],
+  [' ₩４５．５５ ', 455_500],
+  ['1,250.5', 12_505_000],
+  ['45만', null],
+  ['450.000', null],
+  ['450000.5', null],
+  ['45,5', null],
+  ['-45.5', null],
+  ['', null],
+])('with 만 left unsaid, "%s" may be %s', (typed, meant) => {
+  expect(typedIfManMeant(typed)).toBe(meant);
 });
 
 test.each([

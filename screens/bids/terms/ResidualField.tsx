@@ -1,7 +1,12 @@
 import { useFormContext, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { amountIfManMeant, residualOf, type Pricing } from '@chulgo/domain';
+import {
+  amountIfManMeant,
+  parseWon,
+  residualOf,
+  type Pricing,
+} from '@chulgo/domain';
 import { MoneyField } from '../../../components/MoneyField';
 import { Text } from '../../../components/Text';
 import { TextField } from '../../../components/TextField';
@@ -59,6 +64,14 @@ export function ResidualField({ request, editable }: Props) {
     setValue('residualUnit', next);
   }
 
+  /** 2,500만 can't be a percentage, so the unit follows what was typed. */
+  function followTypedUnit() {
+    const amount = parseWon(getValues('residualPct'));
+    if (amount && !amountIfManMeant(amount)) {
+      changeUnit('won');
+    }
+  }
+
   const field = {
     control,
     name: fieldOf[unit],
@@ -79,7 +92,7 @@ export function ResidualField({ request, editable }: Props) {
       {unit === 'won' ? (
         <MoneyField {...field} />
       ) : (
-        <TextField {...field} inputMode="decimal" />
+        <TextField {...field} inputMode="decimal" onBlur={followTypedUnit} />
       )}
       {request && <InBothUnits request={request} />}
     </View>
