@@ -15,6 +15,9 @@ import {
 import { api } from './base';
 import { byCursor, pageCall, type ListFilter } from './pages';
 
+/** A deal's key among the queries, and so among the copies on the phone. */
+export const dealKey = (id: string) => `deal("${id}")`;
+
 const dealReads = api.injectEndpoints({
   endpoints: build => ({
     deals: build.infiniteQuery<
@@ -33,6 +36,7 @@ const dealReads = api.injectEndpoints({
     }),
     deal: build.query<Deal, string>({
       query: id => ({ url: `/deals/${id}` }),
+      serializeQueryArgs: ({ queryArgs }) => dealKey(queryArgs),
       providesTags: (_deal, _error, id) => [{ type: 'Deal', id }],
     }),
   }),
@@ -104,9 +108,7 @@ export const {
   useDealsInfiniteQuery,
   useDealCountsQuery,
   useDealQuery,
-  useLazyDealQuery,
   useUpdateDealMutation,
   useRemovePhotoMutation,
   useAddNoteMutation,
-  useLogContactMutation,
 } = dealsApi;

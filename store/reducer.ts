@@ -1,6 +1,7 @@
 import { combineSlices } from '@reduxjs/toolkit';
 import { api } from '../api/base';
 import { connectionSlice } from './connection';
+import { contactsSlice } from './contacts';
 import { draftsSlice } from './drafts';
 import { feedSlice } from './feed/slice';
 import { preferencesSlice } from './preferences';
@@ -12,6 +13,7 @@ import { uploadsSlice } from './uploads';
 export const reducer = combineSlices(
   api,
   connectionSlice,
+  contactsSlice,
   draftsSlice,
   feedSlice,
   preferencesSlice,

@@ -5,9 +5,14 @@ import { stored } from './disk/format';
 import { accessLost, sessionExpired, signedOut } from './lifecycle';
 import type { AppThunk, RootState } from './types';
 
-/** Whether signing out would lose a draft, a tick or a photo. */
-export const selectHasUnsent = ({ drafts, ticks, uploads }: RootState) =>
-  drafts.length + ticks.queued.length + uploads.length > 0;
+/** Whether signing out would lose a draft, a tick, a call's record or a photo. */
+export const selectHasUnsent = ({
+  drafts,
+  ticks,
+  contacts,
+  uploads,
+}: RootState) =>
+  drafts.length + ticks.queued.length + contacts.length + uploads.length > 0;
 
 /** Removes what was read from the server, from memory and from the phone. */
 export const clearServerData =

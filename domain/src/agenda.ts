@@ -24,6 +24,19 @@ export function isFollowUpDue(followUpDate: string | null, today: string) {
   return followUpDate !== null && followUpDate <= today;
 }
 
+/** A call, a text or a note at this instant is the follow-up that was due by then. */
+export function afterContact(
+  { followUpDate }: Pick<DealSummary, 'followUpDate'>,
+  at: string,
+): Pick<DealSummary, 'followUpDate' | 'touchedAt'> {
+  return {
+    touchedAt: at,
+    followUpDate: isFollowUpDue(followUpDate, kstDate(at))
+      ? null
+      : followUpDate,
+  };
+}
+
 function itemFor(deal: DealSummary, today: string): AgendaItem | null {
   const { touchedAt, followUpDate, deliveryDate } = deal;
   if (touchedAt === null) {

@@ -146,5 +146,7 @@ export type NoteInput = z.infer<typeof noteInputSchema>;
 export const contactInputSchema = z.strictObject({
   id: idSchema.optional(),
   kind: z.enum(['call', 'text']),
+  /** For one that is reported late. It is held between the deal's start and now. */
+  startedAt: instantSchema.optional(),
 });
 export type ContactInput = z.infer<typeof contactInputSchema>;

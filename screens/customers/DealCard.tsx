@@ -1,10 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { makeStyles } from '@rneui/themed';
-import { memo } from 'react';
+import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { AgendaItem, DealSummary } from '@chulgo/domain';
-import { useLazyDealQuery } from '../../api/deals';
 import { Card } from '../../components/Card';
 import { toastFailure } from '../../components/failures';
 import { Icon } from '../../components/Icon';
@@ -12,6 +11,8 @@ import { IconButton } from '../../components/IconButton';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { useFormat } from '../../i18n/useFormat';
+import { dealAtHand } from '../../store/dealAtHand';
+import { useAppDispatch } from '../../store/hooks';
 import { layout } from '../../styles';
 import { radius, spacing } from '../../theme';
 import { useContact } from './useContact';
@@ -73,21 +74,24 @@ export const DealCard = memo(({ deal, due }: DealCardProps) => {
   );
 });
 
-/** A list holds no phone numbers, so the deal is fetched at the tap. */
+/** A list holds no phone numbers, so the deal is looked up at the tap. */
 function CallButton({ dealId, label }: { dealId: string; label: string }) {
-  const [fetchDeal, { isFetching }] = useLazyDealQuery();
+  const dispatch = useAppDispatch();
+  const [isStarting, setStarting] = useState(false);
   const contact = useContact();
 
   async function call() {
-    const { data: deal, error } = await fetchDeal(dealId);
-    return deal ? contact(deal, 'call') : toastFailure(error);
+    setStarting(true);
+    const { data: deal, error } = await dispatch(dealAtHand(dealId));
+    await (deal ? contact(deal, 'call') : toastFailure(error));
+    setStarting(false);
   }
 
   return (
     <IconButton
       icon="call-outline"
       label={label}
-      disabled={isFetching}
+      disabled={isStarting}
       onPress={call}
     />
   );

@@ -4,6 +4,8 @@ import { isLive, type Deal } from '@chulgo/domain';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { IconButton } from '../../components/IconButton';
+import { selectQueuedContacts, timelineWith } from '../../store/contacts';
+import { useAppSelector } from '../../store/hooks';
 import { layout } from '../../styles';
 import { ConsultNotesForm } from './ConsultNotesForm';
 import { NewNoteForm } from './NewNoteForm';
@@ -19,6 +21,7 @@ const entriesPerTap = 30;
 export function Timeline({ deal }: { deal: Deal }) {
   const { t } = useTranslation();
   const [shown, setShown] = useState(entriesAtFirst);
+  const timeline = timelineWith(useAppSelector(selectQueuedContacts), deal);
   return (
     <Card title={t('customers.timeline.title')} style={layout.stack}>
       {isLive(deal.stage) ? (
@@ -28,10 +31,10 @@ export function Timeline({ deal }: { deal: Deal }) {
           <UnsentNote key={kind} kind={kind} dealId={deal.id} />
         ))
       )}
-      {deal.timeline.slice(0, shown).map(entry => (
+      {timeline.slice(0, shown).map(entry => (
         <TimelineEvent key={entry.id} entry={entry} />
       ))}
-      {deal.timeline.length > shown && (
+      {timeline.length > shown && (
         <Button
           kind="quiet"
           title={t('customers.timeline.earlier')}

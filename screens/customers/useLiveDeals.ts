@@ -3,6 +3,8 @@ import { agendaOf, kstDate, limits, liveStages } from '@chulgo/domain';
 import { useDealsInfiniteQuery } from '../../api/deals';
 import { itemsOf } from '../../api/pages';
 import { useServerClock } from '../../components/useServerClock';
+import { dealWith, selectQueuedContacts } from '../../store/contacts';
+import { useAppSelector } from '../../store/hooks';
 
 const live = { stage: [...liveStages], limit: limits.pageMax };
 
@@ -17,7 +19,11 @@ export function useLiveDeals() {
   }, [data, hasNextPage, isFetching, isError, fetchNextPage]);
 
   const today = useServerClock(kstDate);
-  const deals = useMemo(() => itemsOf(data), [data]);
+  const contacts = useAppSelector(selectQueuedContacts);
+  const deals = useMemo(
+    () => itemsOf(data).map(deal => dealWith(contacts, deal)),
+    [data, contacts],
+  );
   const agenda = useMemo(() => agendaOf(deals, today), [deals, today]);
   return { query, deals, agenda };
 }

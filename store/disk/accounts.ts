@@ -17,6 +17,7 @@ export async function readUnsent(
     ),
     ticks: await read('ticks', unsentSchemas.ticks),
     refusedTicks: await read('refusedTicks', unsentSchemas.refusedTicks),
+    contacts: await read('contacts', unsentSchemas.contacts),
     uploads: await read('uploads', unsentSchemas.uploads),
   };
 }

@@ -1,5 +1,6 @@
 import * as z from 'zod';
 import { feedQuerySchema, languages, meSchema } from '@chulgo/domain';
+import { contactSchema } from '../contacts';
 import { draftSchema } from '../drafts';
 import { refusedTickSchema, tickSchema } from '../ticks';
 import { storedUploadSchema } from '../uploads';
@@ -45,6 +46,7 @@ export const unsentSchemas = {
   drafts: listOf(draftSchema),
   ticks: listOf(tickSchema),
   refusedTicks: listOf(refusedTickSchema),
+  contacts: listOf(contactSchema),
   uploads: listOf(storedUploadSchema),
 };
 export type Unsent = z.infer<z.ZodObject<typeof unsentSchemas>>;

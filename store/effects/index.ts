@@ -15,7 +15,7 @@ import { keepFeed } from './feed';
 import { followServer } from './live';
 import { keepOfflineCopies } from './offlineCopies';
 import { persist } from './persist';
-import { syncTicks } from './ticks';
+import { sendQueues } from './queues';
 
 const effects = [
   persist,
@@ -24,7 +24,7 @@ const effects = [
   followAccount,
   keepFeed,
   followServer,
-  syncTicks,
+  sendQueues,
 ];
 
 interface Store {

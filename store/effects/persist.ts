@@ -8,6 +8,7 @@ import {
   type Observable,
 } from 'rxjs';
 import { clockLeadSeconds } from '../../api/clock';
+import { selectQueuedContacts } from '../contacts';
 import {
   accountKey,
   maxValueLength,
@@ -44,6 +45,7 @@ export const persist: Effect = ({ watch, disk, client }) => {
     ),
     ticks: changesOf(selectQueuedTicks),
     refusedTicks: changesOf(selectRefusedTicks),
+    contacts: changesOf(selectQueuedContacts),
     uploads: changesOf(selectUploads).pipe(
       map(uploads =>
         uploads.map(({ id, target, path, failure }) => ({

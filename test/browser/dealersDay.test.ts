@@ -1,5 +1,6 @@
 import { expect, test } from 'vitest';
 import { kstMidnight, minuteMs } from '@chulgo/domain';
+import customers from '../../i18n/en/customers';
 import { bids, deals, requests } from '../../server/src/db/schema';
 import { newDeal } from '../../server/src/deals/newDeal';
 import { usePhones } from '../support/browser';
@@ -147,6 +148,49 @@ test('offline in Los Angeles, Today shows from the cache and turns over at KST m
   await expect
     .poll(() => modelsOn(phone))
     .toEqual(['Kona', 'Tucson', 'Sonata', 'Staria']);
+});
+
+test('offline, a deal never opened is called from Today, and its timeline later has each contact once', async () => {
+  const dealer = await dealerWith({ Kona: { followUpDate: inDays(0) } });
+  const phone = await openPhone({ as: dealer });
+  const stored = async () => JSON.stringify(await phone.stored());
+  await expect.poll(stored).toContain('01098765432');
+  await phone.set({ offline: true });
+  await phone.restart();
+
+  await phone.tap('Customers, 1 waiting');
+  await phone.tap('Today (1)');
+  await phone.tap('Call 민, Hyundai Kona');
+  await phone.sees('Nothing left for today');
+  expect(await phone.handedOver()).toEqual([
+    { to: 'call', value: '01098765432' },
+  ]);
+  await expect.poll(stored).toContain('startedAt');
+  await phone.restart();
+  await phone.tap('Customers');
+  await phone.tap(/^민, Hyundai Kona/);
+  await phone.tap('Text');
+  await phone.sees(customers.timeline.call, customers.timeline.text);
+
+  await phone.page.route(
+    '**/contacts',
+    async route => {
+      await route.fetch();
+      await route.abort();
+    },
+    { times: 1 },
+  );
+  await phone.set({ offline: false });
+  await expect.poll(stored).not.toContain('startedAt');
+  const { items } = await ok(dealer.get('/deals'));
+  const deal = await ok(dealer.get(`/deals/${items[0].id}`));
+  expect(deal.followUpDate).toBeNull();
+  expect(deal.timeline.map(entry => entry.kind).sort()).toEqual([
+    'call',
+    'followUpDate',
+    'stage',
+    'text',
+  ]);
 });
 
 /** Copies a delivered deal, each time for another customer, and each won after the original. */
