@@ -244,6 +244,20 @@ test('parallel attaches never give a sixth photo, or one photo to two deals', as
   }
 });
 
+test('removing a photo can be repeated, and another dealer’s is not found', async () => {
+  const { path } = await dealAt('photos');
+  const photoOf = async owner =>
+    `${path}/photos/${await uploadRow(server, owner)}`;
+  const mine = await photoOf(dealer);
+  await ok(dealer.put(mine));
+  const removed = await ok(dealer.delete(mine));
+  expect(removed.photoPaths).toEqual([]);
+  expect(await ok(dealer.delete(mine))).toEqual(removed);
+  expect(
+    await outcome(dealer.delete(await photoOf(await server.dealer()))),
+  ).toBe('404 not_found');
+});
+
 test('completing while the last photo is removed never delivers without one', async () => {
   for (let round = 0; round < 4; round++) {
     const { path, move, read } = await dealAt('photos');

@@ -105,13 +105,13 @@ export class ProgressService {
   removePhoto(caller: Caller, id: string, mediaId: string): Promise<Deal> {
     return this.db.as(caller, async tx => {
       const deal = await lockDealAt(tx, id, 'photos');
-      if (!deal.photoPaths.includes(mediaPath(mediaId))) {
-        throw new Refusal('not_found');
+      const isThePhoto = eq(media.id, mediaId);
+      if (deal.photoPaths.includes(mediaPath(mediaId))) {
+        await Promise.all([detachMedia(tx, isThePhoto), touch(tx, deal)]);
+      } else {
+        // A photo that was just removed is still the dealer's, so a repeat succeeds.
+        found(await tx.select({ id: media.id }).from(media).where(isThePhoto));
       }
-      await Promise.all([
-        detachMedia(tx, eq(media.id, mediaId)),
-        touch(tx, deal),
-      ]);
       return revealDeal(tx, id);
     });
   }
