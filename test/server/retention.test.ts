@@ -161,3 +161,25 @@ test("an ended deal forgets its customer, and the dashboard doesn't change", asy
   expect(figures).toMatchObject({ selected: 4, delivered: 2 });
   expect(await ok(dealer.get('/metrics?period=3months'))).toEqual(figures);
 });
+
+test('webhooks that failed, or whose partner was revoked, are not kept for good', async () => {
+  const [active, revoked] = [await server.partner(), await server.partner()];
+  await server.sql('update partners set key_hash = null where id = $1', [
+    revoked.id,
+  ]);
+  for (const [partner, nextAttemptAt, age] of [
+    [active, null, 21],
+    [revoked, daysAgo(21), 21],
+    [revoked, daysAgo(19), 19],
+  ]) {
+    await server.sql(
+      `insert into webhooks (partner_id, type, data, next_attempt_at, created_at)
+      values ($1, 'deal.stage_changed', $2, $3, $4)`,
+      [partner.id, { age }, nextAttemptAt, daysAgo(age)],
+    );
+  }
+  await sweep();
+  expect(await server.sql('select data from webhooks')).toEqual([
+    { data: { age: 19 } },
+  ]);
+});

@@ -7,11 +7,19 @@ import {
   isNull,
   lt,
   notExists,
+  or,
   sql,
   type SQL,
 } from 'drizzle-orm';
 import { eraseAccount } from '../accounts/eraseAccount';
-import { accountEvents, accounts, deals, media, webhooks } from '../db/schema';
+import {
+  accountEvents,
+  accounts,
+  deals,
+  media,
+  partners,
+  webhooks,
+} from '../db/schema';
 import { isAnyOf } from '../db/select';
 import type { Transaction } from '../db/transaction';
 import { eraseMedia } from '../media/eraseMedia';
@@ -97,11 +105,24 @@ export const erasures: Record<string, Erasure> = {
     erase: (tx, ids) => eraseCustomerData(tx, isAnyOf(deals.id, ids)),
   },
 
-  // A cancellation's reason may name the customer.
-  failedWebhooks: {
+  // A cancellation's reason may name the customer. A revoked partner's are not tried, so they never fail.
+  undeliveredWebhooks: {
     keptFor: 'KEEP_CUSTOMER_DATA_DAYS',
     table: webhooks,
-    expired: cutoff => and(hasFailed, lt(webhooks.createdAt, cutoff)),
+    expired: (cutoff, tx) =>
+      and(
+        lt(webhooks.createdAt, cutoff),
+        or(
+          hasFailed,
+          inArray(
+            webhooks.partnerId,
+            tx
+              .select({ id: partners.id })
+              .from(partners)
+              .where(isNull(partners.keyHash)),
+          ),
+        ),
+      ),
     erase: (tx, ids) => tx.delete(webhooks).where(isAnyOf(webhooks.id, ids)),
   },
 };
