@@ -144,11 +144,21 @@ test('the admin command manages reviewers and addresses', async () => {
   expect(
     await site.sql('select email from accounts where id = $1', [dealer.id]),
   ).toEqual([{ email: 'right@example.com' }]);
+  expect(
+    await admin('audit-log', '--about', 'Right@example.com'),
+  ).toMatchObject([
+    {
+      action: 'correctEmail',
+      subject: 'right@example.com',
+      subjectId: dealer.id,
+    },
+  ]);
 });
 
 test.each([
   ['--webhook is not valid', 'add-partner --name Shop --webhook shop.example'],
   ['No reviewer has the address', 'remove-reviewer --email no@example.com'],
+  ['No account has the address', 'audit-log --about no@example.com'],
   ['No partner has the id', `rotate-key --id ${randomUUID()}`],
 ])('the admin command refuses in one line: %s', async (message, line) => {
   await expect(admin(...line.split(' '))).rejects.toMatchObject({
