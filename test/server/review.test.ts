@@ -163,6 +163,7 @@ test('dealers are found by name, dealership, address or phone, as typed', async 
   });
   for (const q of [
     '선우 민아',
+    '민아',
     'ｂｍｗ',
     '%',
     '9123-4567',
@@ -174,6 +175,8 @@ test('dealers are found by name, dealership, address or phone, as typed', async 
   expect(
     await everyPage('dealers', { q: '선우', status: 'approved,pending' }),
   ).toEqual([]);
+  // The dealership has each pair of these characters, but not the whole.
+  expect(await everyPage('dealers', { q: 'BMW 1000%' })).toEqual([]);
   expect(idsOf(await everyPage('dealers'))).not.toContain(reviewer.id);
 });
 
