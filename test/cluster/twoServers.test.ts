@@ -54,10 +54,11 @@ test('a photo uploaded through one server is read through the other', async () =
 test('nginx passes a full-size photo, refuses a larger one as the API would, and logs no search', async () => {
   const dealer = await cluster.dealer();
   const jpeg = await redAndBlue().jpeg().toBuffer();
-  const upload = length =>
-    outcome(tryUpload(dealer, Buffer.concat([jpeg], length)));
-  expect(await upload(limits.imageBytes)).toBe('201');
-  expect(await upload(limits.imageBytes * 2)).toBe('413 too_large');
+  const upload = length => tryUpload(dealer, Buffer.concat([jpeg], length));
+  expect(await outcome(upload(limits.imageBytes))).toBe('201');
+  const refusal = await upload(limits.imageBytes * 2);
+  expect(await outcome(refusal)).toBe('413 too_large');
+  expect(refusal.headers.get('x-server-time')).toMatch(/^\d{13}$/);
 
   await ok(dealer.get('/deals?q=Minjun'));
   await expect.poll(cluster.nginx.accessLog).toContain('GET /deals 200');
