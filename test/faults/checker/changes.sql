@@ -1,6 +1,6 @@
 -- Each committed change, named as the workload names the one that a call asks for.
 -- If it is `repeatable`, its call may be confirmed again with no new change, until it is undone.
-SELECT change, at, true AS needs_call, true AS repeatable,
+SELECT change, at, true AS needs_call, status = 'withdrawn' AS repeatable,
   lead(change) OVER (PARTITION BY id ORDER BY revision) AS undone_by
 FROM witness.bids, LATERAL (
   SELECT CASE status
