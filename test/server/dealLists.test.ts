@@ -56,6 +56,9 @@ test('lists are paged and counted, and hold no full name or phone', async () => 
 test.each([
   ['김민준', '민'],
   ['김 민준'.normalize('NFD'), '민'],
+  ['김민준 고객님', '민'],
+  ['김민준고객님', '민'],
+  ['민준님 그랜저', '민'],
   ['준', '서민'],
   ['ㄱㅁㅈ', '민'],
   ['김ㅁ', '민'],
@@ -122,4 +125,31 @@ test('a call settles a follow-up that is due, and leaves a later one', async () 
   const later = inDays(3);
   expect(await afterCall(inDays(0))).toBeNull();
   expect(await afterCall(later)).toBe(later);
+});
+
+test('a call reported late keeps its time, within the deal’s life, and settles only what was due then', async () => {
+  const { dealId } = await partner.award(dealer);
+  const path = `/deals/${dealId}`;
+  const noon = days => `${inDays(days)}T03:00:00.000Z`;
+  await server.sql('update deals set created_at = $2 where id = $1', [
+    dealId,
+    noon(-5),
+  ]);
+  await ok(dealer.patch(path, { followUpDate: inDays(0) }));
+  const report = async startedAt => {
+    const id = crypto.randomUUID();
+    const deal = await ok(
+      dealer.post(`${path}/contacts`, { id, kind: 'call', startedAt }),
+    );
+    return [
+      deal.timeline.find(entry => entry.id === id).createdAt,
+      deal.followUpDate,
+    ];
+  };
+
+  expect(await report(noon(-1))).toEqual([noon(-1), inDays(0)]);
+  expect(await report(noon(-9))).toEqual([noon(-5), inDays(0)]);
+  const [at, followUpDate] = await report(noon(9));
+  expect(Date.parse(at)).toBeLessThan(Date.parse(noon(1)));
+  expect(followUpDate).toBeNull();
 });

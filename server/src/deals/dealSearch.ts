@@ -7,6 +7,8 @@ import { deals, requests } from '../db/schema';
 const typedConsonants = /[ㄱ-ㅎ]+/g;
 // In its search form a lone consonant is a conjoining jamo, in the query and the stored text alike.
 const loneConsonants = /[\u1100-\u1112]+/;
+// A name is often pasted as it is saved among the phone's contacts: 김민준 고객님.
+const honorific = /([가-힣]{2}) ?(?:고객님?|님|씨)(?=\s|$)/g;
 
 const holds = (text: SQLWrapper, part: string) =>
   sql`strpos(${text}, ${part}) > 0`;
@@ -31,7 +33,9 @@ function phoneEndsIn(word: string): SQL | undefined {
 export function matchesSearch(query: string): SQL | undefined {
   const phone = phoneSchema.safeParse(query).data;
   const words = searchWords(
-    query.replace(typedConsonants, run => disassemble(run)),
+    query
+      .replace(honorific, '$1')
+      .replace(typedConsonants, run => disassemble(run)),
   );
   return or(
     phone ? eq(deals.customerPhone, phone) : undefined,

@@ -37,7 +37,7 @@ export function touch(tx: Transaction, { id }: LockedDeal, changes?: Changes) {
     .where(eq(deals.id, id));
 }
 
-/** A call, a text, a note or a step forward is the follow-up that was due. */
+/** A step forward is the follow-up that was due. */
 export function followedUp({ followUpDate, today }: LockedDeal): Changes {
   return isFollowUpDue(followUpDate, today) ? { followUpDate: null } : {};
 }

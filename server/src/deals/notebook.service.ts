@@ -1,6 +1,7 @@
 import { Injectable } from '@nestjs/common';
 import { and, eq } from 'drizzle-orm';
 import {
+  afterContact,
   dateOrderError,
   dealDateFields,
   limits,
@@ -16,9 +17,17 @@ import { timelineEntries } from '../db/schema';
 import type { Transaction } from '../db/transaction';
 import { invalid, Refusal } from '../http/refusal';
 import { revealDeal } from './dealView';
-import { followedUp, lockLiveDeal, touch } from './lockedDeal';
+import { lockLiveDeal, touch, type LockedDeal } from './lockedDeal';
 
-type NewEntry = ContactInput | (NoteInput & { kind: 'note' });
+type NewEntry =
+  | ContactInput
+  | (NoteInput & { kind: 'note'; startedAt?: never });
+
+/** A phone's clock may be wrong, so its word counts only within the deal's life. */
+function withinLife(deal: LockedDeal, instant = deal.now): string {
+  const sinceWon = Math.max(Date.parse(instant), Date.parse(deal.createdAt));
+  return new Date(Math.min(sinceWon, Date.parse(deal.now))).toISOString();
+}
 
 /** What a dealer writes down about a deal: notes, dates and calls. */
 @Injectable()
@@ -60,7 +69,7 @@ export class NotebookService {
   addEntry(
     caller: Caller,
     dealId: string,
-    { id = crypto.randomUUID(), ...entry }: NewEntry,
+    { id = crypto.randomUUID(), startedAt, ...entry }: NewEntry,
   ): Promise<Deal> {
     const onDeal = eq(timelineEntries.dealId, dealId);
     const isSaved = (tx: Transaction) =>
@@ -68,10 +77,11 @@ export class NotebookService {
 
     return this.db.as(caller, async tx => {
       const deal = await lockLiveDeal(tx, dealId);
+      const createdAt = withinLife(deal, startedAt);
       const [[added], notes] = await Promise.all([
         tx
           .insert(timelineEntries)
-          .values({ ...entry, id, dealId, createdAt: now })
+          .values({ ...entry, id, dealId, createdAt })
           .onConflictDoNothing()
           .returning({ id: timelineEntries.id }),
         tx.$count(
@@ -85,7 +95,8 @@ export class NotebookService {
         });
       }
       if (added) {
-        await touch(tx, deal, followedUp(deal));
+        const { followUpDate } = afterContact(deal, createdAt);
+        await touch(tx, deal, { followUpDate });
       } else if (!(await isSaved(tx))) {
         throw new Refusal('not_found');
       }
