@@ -1,7 +1,7 @@
 import { useController, type FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { amountIfManMeant, readBackWon, readWon } from '@chulgo/domain';
+import { readBackWon, readWon, typedIfManMeant } from '@chulgo/domain';
 import { useFormat } from '../i18n/useFormat';
 import { layout } from '../styles';
 import { Button } from './Button';
@@ -20,7 +20,7 @@ export function MoneyField<Values extends FieldValues, Output>({
   const typed: string = field.value ?? '';
   const reading = readWon(typed);
   const isAmount = typeof reading === 'number';
-  const meant = isAmount ? amountIfManMeant(reading) : null;
+  const meant = typedIfManMeant(typed);
 
   function readBack() {
     if (typed.trim() === '') {
@@ -62,12 +62,14 @@ export function MoneyField<Values extends FieldValues, Output>({
           </>
         }
       />
-      {isAmount && meant !== null && (
+      {meant !== null && (
         <Text variant="caption" color="warning" aria-live="polite">
-          {t('bids.money.meantMan', {
-            typed: format.won(reading),
-            meant: readBackWon(meant),
-          })}
+          {isAmount
+            ? t('bids.money.meantMan', {
+                typed: format.won(reading),
+                meant: readBackWon(meant),
+              })
+            : t('bids.money.meant', { meant: readBackWon(meant) })}
         </Text>
       )}
     </View>

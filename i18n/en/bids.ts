@@ -5,6 +5,7 @@ export default {
   notGiven: 'Not given',
   money: {
     readBack: '₩{{digits}} · {{said}}',
+    meant: 'Did you mean {{meant}}?',
     meantMan: 'That is {{typed}}. Did you mean {{meant}}?',
     use: 'Use {{amount}}',
   },

@@ -58,7 +58,6 @@ export default {
     call: 'Call',
     text: 'Text',
     erased: 'This customer’s contact has been erased to protect their privacy.',
-    notLogged: 'That contact couldn’t be added to the timeline.',
   },
   step: 'Step {{step}} of {{total}}',
   nextStage: 'Next stage',

@@ -7,6 +7,7 @@ export default {
   notGiven: '미정',
   money: {
     readBack: '{{said}} · ₩{{digits}}',
+    meant: '혹시 {{meant}}인가요?',
     meantMan: '{{typed}}으로 입력됐어요. 혹시 {{meant}}인가요?',
     use: '{{amount}} 적용',
   },

@@ -58,7 +58,6 @@ export default {
     call: '전화',
     text: '문자',
     erased: '개인정보 보호를 위해 고객 연락처를 삭제했어요.',
-    notLogged: '이번 연락을 진행 기록에 남기지 못했어요.',
   },
   step: '{{step}}/{{total}}단계',
   nextStage: '다음 단계',

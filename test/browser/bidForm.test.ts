@@ -63,6 +63,10 @@ test('each amount and percentage is read back, or its fault is named', async () 
   }
   expect(await savedBid()).toBeNull();
 
+  await phone.fill({ 'Monthly payment': '88.5' });
+  await phone.tap('Use 88만 5,000원');
+  await phone.sees('₩885,000 · 88만 5,000원');
+
   await phone.fill({
     'Monthly payment': '88',
     'Residual value': '2,251만 2345',
