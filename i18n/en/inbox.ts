@@ -1,6 +1,6 @@
 export default {
   title: 'Inbox',
-  subtitle: 'Bid results, cancellations and review decisions.',
+  subtitle: 'Results, cancellations and decisions',
   withUnread: 'Inbox, {{total}} unread',
   new: 'New',
   reason: 'Reason: {{reason}}',

@@ -81,7 +81,7 @@ export default {
     done: 'Live deals cancelled',
   },
   dealers: {
-    subtitle: 'Find a dealer by name, dealership, phone or email.',
+    subtitle: 'By name, dealership, phone or email',
     search: 'Search dealers',
     emptyTitle: 'No dealers yet',
     emptyDetail: 'Dealers appear here once they sign up.',
