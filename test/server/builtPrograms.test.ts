@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { afterAll, beforeAll, expect, onTestFinished, test } from 'vitest';
+import { limits } from '@chulgo/domain';
 import { actorsOf } from '../support/actors';
 import {
   admin as runAdmin,
@@ -10,7 +11,7 @@ import {
 } from '../support/builtServer';
 import { ok, outcome } from '../support/client';
 import { commandsIn, follow } from '../support/manual';
-import { heic, tryUpload } from '../support/photos';
+import { heic, redAndBlue, tryUpload } from '../support/photos';
 import { startReceiver } from '../support/webhookReceiver';
 
 let site;
@@ -168,13 +169,15 @@ test.each([
   });
 });
 
+const readMetrics = async () =>
+  (await fetch(`http://127.0.0.1:${metricsPort}/metrics`)).text();
+
 test('the built server decodes HEIC, and counts the call on its metrics port', async () => {
   const dealer = await actors.dealer();
   expect(await outcome(tryUpload(dealer, heic))).toBe('201');
   onTestFinished((await dealer.stream()).close);
 
-  const metrics = await fetch(`http://127.0.0.1:${metricsPort}/metrics`);
-  expect((await metrics.text()).split('\n')).toEqual(
+  expect((await readMetrics()).split('\n')).toEqual(
     expect.arrayContaining([
       'chulgo_call_seconds_count{method="POST",route="/media",status="201"} 1',
       'chulgo_streams_open 1',
@@ -183,6 +186,23 @@ test('the built server decodes HEIC, and counts the call on its metrics port', a
     ]),
   );
 });
+
+test('a bid does not wait behind twenty uploads, full-size and HEIC', async () => {
+  const dealer = await actors.dealer();
+  const request = await (await actors.partner()).request();
+  const jpeg = await redAndBlue(4032, 3024).jpeg().toBuffer();
+  const fullSize = Buffer.concat([jpeg], limits.imageBytes);
+  const uploads = Promise.all(
+    [...Array(16).fill(fullSize), ...Array(4).fill(heic)].map(bytes =>
+      outcome(tryUpload(dealer, bytes)),
+    ),
+  );
+  await expect.poll(readMetrics).toMatch(/^chulgo_photos_waiting [1-9]/m);
+
+  const firstDone = await Promise.race([uploads, dealer.bid(request)]);
+  expect(firstDone).toMatchObject({ status: 'submitted' });
+  expect(await uploads).toEqual(Array(20).fill('201'));
+}, 120_000);
 
 test('SIGTERM closes streams, finishes a bid in flight, and leaves a log of JSON alone', async () => {
   const [dealer, partner] = [await actors.dealer(), await actors.partner()];
