@@ -3,7 +3,7 @@ import type en from '../en/inbox';
 export default {
   title: '알림함',
   subtitle: '입찰 결과, 거래 취소, 심사 결과',
-  withUnread: '알림함, 읽지 않은 알림 {{total}}건',
+  withUnread: '알림함, 읽지 않은 알림 {{total}} 건',
   new: '새 알림',
   reason: '사유: {{reason}}',
   result: {

@@ -49,7 +49,8 @@ async function settle() {
   changes.disconnect();
 }
 
-export async function isSettled({ page }) {
+export async function untilLoaded({ page }) {
+  await page.evaluate(settle);
   await page.getByRole('progressbar').first().waitFor({ state: 'hidden' });
   await page.evaluate(settle);
 }
@@ -73,7 +74,7 @@ export async function openWithCamera(openPhone, options) {
   /** `whole` lengthens the narrow light pictures until nothing is left to scroll. */
   async function shoot(state, { whole = false, loading = false } = {}) {
     if (!loading) {
-      await isSettled(phone);
+      await untilLoaded(phone);
     }
     for (const { name, size, colorScheme, largeText, audit } of views) {
       const path = `screenshots/${options.language}/${state}.${name}.png`;

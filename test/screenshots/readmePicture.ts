@@ -1,5 +1,5 @@
 import sharp from 'sharp';
-import { isSettled } from './camera';
+import { untilLoaded } from './camera';
 import { openDeal } from './market';
 
 const screen = { width: 390, height: 880 };
@@ -48,7 +48,7 @@ export async function readmePicture({ market, openPhone, t }) {
   const phone = await openPhone({ as: dealer, ...screen });
   const pictures = [];
   async function take() {
-    await isSettled(phone);
+    await untilLoaded(phone);
     pictures.push(await phone.screenshot());
   }
 
