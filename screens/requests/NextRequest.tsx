@@ -29,9 +29,9 @@ export function NextRequest({ after }: { after: string }) {
         <Text variant="strong" color="primary">
           {t('bids.detail.next')}
         </Text>
+        <Text variant="caption">{format.vehicle(next)}</Text>
         <Text variant="caption">
           {[
-            format.vehicle(next),
             t(`labels.product.${next.productType}`),
             format.priceRange(next.priceMin, next.priceMax),
           ].join(' · ')}
