@@ -17,15 +17,17 @@ import { selectLanguage } from './store/preferences';
 import { themes } from './theme';
 
 export default function App({ device }: { device: Device }) {
-  const [store] = useState(() => createStore(device));
+  const [store, setStore] = useState(() => createStore(device));
   useEffect(() => store.start(), [store]);
+  // As after a cold start, since what broke a screen may still be in memory.
+  const restart = () => setStore(createStore(device));
   const isDark = useColorScheme() === 'dark';
   return (
     <DeviceContext value={device}>
       <Provider store={store}>
         <ThemeProvider theme={isDark ? themes.dark : themes.light}>
           <StatusBar barStyle={isDark ? 'light-content' : 'dark-content'} />
-          <Layers />
+          <Layers onRecover={restart} />
         </ThemeProvider>
       </Provider>
     </DeviceContext>
@@ -33,14 +35,14 @@ export default function App({ device }: { device: Device }) {
 }
 
 /** The screens, with sheets, dialogs and toasts over them. */
-function Layers() {
+function Layers({ onRecover }: { onRecover(): void }) {
   const styles = useStyles();
   const language = useAppSelector(selectLanguage);
   useLayoutEffect(() => void i18n.changeLanguage(language), [language]);
   return (
     <GestureHandlerRootView style={styles.root}>
       <SafeAreaProvider>
-        <ErrorBoundary>
+        <ErrorBoundary onRecover={onRecover}>
           <ConfirmProvider>
             <BottomSheetModalProvider>
               <Navigation />

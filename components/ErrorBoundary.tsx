@@ -1,14 +1,24 @@
-import { Component, type PropsWithChildren } from 'react';
+import { Component, type ReactNode } from 'react';
 import { i18n } from '../i18n';
 import { EmptyState } from './EmptyState';
 
-/** Catches a render error. Recovering mounts the screens afresh, over the same store. */
-export class ErrorBoundary extends Component<PropsWithChildren> {
+interface Props {
+  onRecover(): void;
+  children: ReactNode;
+}
+
+/** Catches a render error. Recovering mounts the screens afresh. */
+export class ErrorBoundary extends Component<Props> {
   state = { crashed: false };
 
   static getDerivedStateFromError() {
     return { crashed: true };
   }
+
+  recover = () => {
+    this.props.onRecover();
+    this.setState({ crashed: false });
+  };
 
   render() {
     return this.state.crashed ? (
@@ -18,7 +28,7 @@ export class ErrorBoundary extends Component<PropsWithChildren> {
         message={i18n.t('common.crashDetail')}
         action={{
           title: i18n.t('common.crashAction'),
-          onPress: () => this.setState({ crashed: false }),
+          onPress: this.recover,
         }}
       />
     ) : (

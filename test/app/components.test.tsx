@@ -197,13 +197,12 @@ test('a render error shows a screen to recover from', async () => {
   let deal;
   const Fragile = () => <Text>{deal.model}</Text>;
   show(
-    <ErrorBoundary>
+    <ErrorBoundary onRecover={() => (deal = { model: 'Grandeur' })}>
       <Fragile />
     </ErrorBoundary>,
   );
   expect(screen.getByText('This screen ran into a problem')).toBeVisible();
 
-  deal = { model: 'Grandeur' };
   await tap('Reopen the app');
   expect(screen.getByText('Grandeur')).toBeVisible();
   logged.mockRestore();
