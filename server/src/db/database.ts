@@ -7,10 +7,7 @@ import { Pipeline } from './pipeline';
 import { Transaction } from './transaction';
 
 const transactionTimeoutMs = 9_000;
-// `begin` waits on no lock, so silence this long means that the connection is dead.
-const beginTimeoutMs = 3_000;
 
-const begin = { text: 'begin' };
 const enter = { text: 'select id, standing from app.enter($1, $2)' };
 
 const ignore = () => {};
@@ -28,7 +25,6 @@ export class Database implements OnApplicationShutdown {
     this.pool = createPool(url, {
       max: poolSize,
       idleTimeoutMillis: 300_000,
-      pipeline: true,
     });
   }
 
@@ -81,20 +77,14 @@ export class Database implements OnApplicationShutdown {
   private async admit(tx: Transaction, caller: Caller): Promise<Identity> {
     const { rows } = await tx.send(enter, [caller.tokenHash, caller.allowed]);
     caller.admitted = true;
-    return rows[0];
+    return rows[0] as Identity;
   }
 
   private async commit<Result>(
     pipeline: Pipeline,
     pending: Result,
   ): Promise<Awaited<Result>> {
-    const [result, { command }] = await Promise.all([
-      pending,
-      pipeline.commit(),
-    ]);
-    if (command !== 'COMMIT') {
-      throw new Error('A failed statement was ignored, so nothing was saved');
-    }
+    const [result] = await Promise.all([pending, pipeline.commit()]);
     return result;
   }
 
@@ -106,15 +96,11 @@ export class Database implements OnApplicationShutdown {
       throw new ConnectionLost(error);
     });
     const hangUp = () => client.connection.stream.destroy();
-    const beginTimer = setTimeout(hangUp, beginTimeoutMs);
     const watchdog = setTimeout(hangUp, transactionTimeoutMs);
     const pipeline = new Pipeline(client);
     const tx = new Transaction(pipeline.send);
-    const opened = Promise.all([
-      tx.send(begin).then(() => clearTimeout(beginTimer)),
-      caller && this.admit(tx, caller),
-    ]);
-    opened.catch(ignore);
+    const opened = caller && this.admit(tx, caller);
+    opened?.catch(ignore);
     try {
       return await workAndCommit(tx, pipeline);
     } catch (error) {
@@ -123,9 +109,8 @@ export class Database implements OnApplicationShutdown {
       await opened;
       throw error;
     } finally {
-      clearTimeout(beginTimer);
       clearTimeout(watchdog);
-      client.release();
+      client.release(client.connection.stream.destroyed);
     }
   }
 }

@@ -1,51 +1,82 @@
-import type { PoolClient, QueryResult } from 'pg';
+import type { PoolClient } from 'pg';
 import { ConnectionLost, isFromDatabase } from './failures';
+import { RoundTrip, type Statement } from './roundTrip';
 import type { Send } from './transaction';
 
-const maxNamedStatements = 1_000;
-const statementNames = new Map<string, string>();
+type Waiting = Statement & { reject(error: unknown): void };
 
-/** A named statement is parsed and planned once for each connection. */
-function nameOf(text: string): string | undefined {
-  if (!statementNames.has(text) && statementNames.size < maxNamedStatements) {
-    statementNames.set(text, `s${statementNames.size}`);
-  }
-  return statementNames.get(text);
-}
+const ignore = () => {};
 
-function rethrow(error: unknown): never {
-  throw isFromDatabase(error) ? error : new ConnectionLost(error);
-}
+const command = (text: string): Waiting => ({
+  query: { text },
+  values: [],
+  resolve: ignore,
+  reject: ignore,
+});
 
-/** One transaction's use of a connection. Statements sent together leave in one write. */
+/** One transaction's use of a connection. Statements sent in the same tick share a round trip. */
 export class Pipeline {
-  private ending?: Promise<QueryResult>;
+  private waiting: Waiting[] = [];
+  private lastTrip?: Promise<void>;
+  private failure?: Error;
+  private ended = false;
 
   constructor(private readonly client: PoolClient) {}
 
-  readonly send: Send = (query, values) => {
-    if (this.ending) {
+  readonly send: Send = (query, values = []) => {
+    if (this.ended) {
       // It would run outside the caller's role, or inside the next caller's.
       throw new Error('The transaction has ended');
     }
-    const socket = this.client.connection.stream;
-    if (!socket.writableCorked) {
-      socket.cork();
-      process.nextTick(() => socket.uncork());
+    if (this.waiting.length === 0) {
+      process.nextTick(() => this.waiting.length > 0 && this.depart());
     }
-    return this.client
-      .query({ ...query, name: nameOf(query.text), values })
-      .catch(rethrow);
+    return new Promise((resolve, reject) =>
+      this.waiting.push({ query, values, resolve, reject }),
+    );
   };
 
-  commit(): Promise<QueryResult> {
-    this.ending = this.send({ text: 'commit' });
-    return this.ending;
+  async commit(): Promise<void> {
+    this.ended = true;
+    // A lone round trip is a transaction by itself, with no `begin` or `commit`.
+    await (this.lastTrip
+      ? this.depart(command('commit'))
+      : this.travel(this.waiting.splice(0)));
+    if (this.failure) {
+      throw this.failure;
+    }
   }
 
-  /** Rolls back, unless the commit has left, and waits until the connection is free. */
+  /** Rolls back, and waits until the connection is free. */
   async abandon(): Promise<void> {
-    this.ending ??= this.send({ text: 'rollback' });
-    await this.ending.catch(() => this.client.connection.stream.destroy());
+    this.ended = true;
+    await (this.waiting.length > 0 ? this.depart() : this.lastTrip);
+    await this.exchange(this.lastTrip ? [command('rollback')] : []).catch(() =>
+      this.client.connection.stream.destroy(),
+    );
+  }
+
+  private depart(...last: Waiting[]): Promise<void> {
+    const statements = [...this.waiting.splice(0), ...last];
+    this.lastTrip =
+      this.lastTrip?.then(() => this.travel(statements)) ??
+      this.travel([command('begin'), ...statements]);
+    return this.lastTrip;
+  }
+
+  private async travel(statements: Waiting[]): Promise<void> {
+    this.failure ??= await this.exchange(statements).then(
+      () => undefined,
+      error => (isFromDatabase(error) ? error : new ConnectionLost(error)),
+    );
+    if (this.failure) {
+      statements.forEach(statement => statement.reject(this.failure));
+    }
+  }
+
+  private exchange(statements: Statement[]): Promise<void> {
+    return new Promise((resolve, reject) =>
+      this.client.query(new RoundTrip(statements, resolve, reject)),
+    );
   }
 }

@@ -4,12 +4,12 @@ import {
   type NodePgClient,
 } from 'drizzle-orm/node-postgres';
 import { PgDialect } from 'drizzle-orm/pg-core';
-import type { QueryConfig, QueryResult } from 'pg';
+import type { QueryConfig } from 'pg';
 
 export type Send = (
   query: QueryConfig,
   values?: unknown[],
-) => Promise<QueryResult>;
+) => Promise<{ rows: unknown[] }>;
 
 const dialect = new PgDialect({ casing: 'snake_case' });
 
