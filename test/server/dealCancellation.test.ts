@@ -57,6 +57,7 @@ test('a customer backs out: the dealer is told once, and the partner hears of ea
     .toEqual([
       `${request.id} consultation contract`,
       `${request.id} contract cancelled`,
+      `${request.id} null consultation`,
     ]);
 });
 

@@ -56,7 +56,7 @@ test('a partner hears of each step, signed', async () => {
     timestamp: expect.stringMatching(/^\d{4}-.+Z$/),
     data: expect.objectContaining({ requestId: id, externalId, ...data }),
   });
-  expect(events()).toHaveLength(7);
+  expect(events()).toHaveLength(8);
   expect(events()).toEqual(
     expect.arrayContaining([
       event('bid.submitted', { bidId: bid.id, revision: 1 }),
@@ -65,6 +65,7 @@ test('a partner hears of each step, signed', async () => {
       event('bid.submitted', { revision: 4 }),
       event('request.closed', {}),
       event('request.expired', {}, unwanted),
+      event('deal.stage_changed', { dealId, from: null, to: 'consultation' }),
       event('deal.stage_changed', { dealId, to: 'contract' }),
     ]),
   );

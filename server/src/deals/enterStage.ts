@@ -3,7 +3,7 @@ import type { Deal } from '@chulgo/domain';
 import { now } from '../db/clock';
 import { deals, timelineEntries } from '../db/schema';
 import type { Transaction } from '../db/transaction';
-import { queueWebhook } from '../webhooks/queueWebhook';
+import { queueStageWebhook } from './stageWebhook';
 
 type Arrival = Pick<Deal, 'stage'> &
   Partial<Pick<Deal, 'cancelReason' | 'cancelledBy'>>;
@@ -23,9 +23,8 @@ export async function enterStage(
     tx
       .insert(timelineEntries)
       .values({ ...move, kind: 'stage', createdAt: now }),
-    queueWebhook(tx, deal.requestId, 'deal.stage_changed', {
+    queueStageWebhook(tx, deal.requestId, {
       ...move,
-      stage,
       cancelReason,
       cancelledBy,
     }),

@@ -8,6 +8,7 @@ import { bids, deals, requests } from '../db/schema';
 import { only } from '../db/select';
 import type { Transaction } from '../db/transaction';
 import { newDeal } from '../deals/newDeal';
+import { queueStageWebhook } from '../deals/stageWebhook';
 import { publish } from '../events/publish';
 import { found, Refusal } from '../http/refusal';
 import { notify } from '../notifications/notify';
@@ -80,6 +81,11 @@ export class SelectionService {
           }),
       ]);
       const dealId = only(created).id;
+      await queueStageWebhook(tx, requestId, {
+        dealId,
+        from: null,
+        to: 'consultation',
+      });
       await notify(
         tx,
         bidders.map(({ accountId }) => ({

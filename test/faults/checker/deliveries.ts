@@ -9,6 +9,8 @@ const webhooksDue = `
   union all
   select concat_ws(' ', id, 'request.' || status) from witness.requests where status in ('closed', 'expired')
   union all
+  select request_id || ' consultation' from deals
+  union all
   select concat_ws(' ', request_id, "to")
   from timeline_entries t join deals d on d.id = t.deal_id where kind = 'stage'`;
 
