@@ -10,6 +10,8 @@ const transactionTimeoutMs = 9_000;
 
 const enter = { text: 'select id, standing from app.enter($1, $2)' };
 
+const hangUp = (client: pg.PoolClient) => client.connection.stream.destroy();
+
 const ignore = () => {};
 
 /**
@@ -20,12 +22,15 @@ const ignore = () => {};
  */
 export class Database implements OnApplicationShutdown {
   readonly pool: pg.Pool;
+  private readonly clients = new Set<pg.PoolClient>();
 
   constructor(url: string, poolSize = 1) {
     this.pool = createPool(url, {
       max: poolSize,
       idleTimeoutMillis: 300_000,
-    });
+    })
+      .on('connect', client => this.clients.add(client))
+      .on('remove', client => this.clients.delete(client));
   }
 
   as<Result>(
@@ -70,6 +75,11 @@ export class Database implements OnApplicationShutdown {
     );
   }
 
+  /** For when the database has gone silent: waiting calls fail now, and later ones connect anew. */
+  hangUpAll(): void {
+    this.clients.forEach(hangUp);
+  }
+
   onApplicationShutdown(): Promise<void> {
     return this.pool.end();
   }
@@ -95,8 +105,7 @@ export class Database implements OnApplicationShutdown {
     const client = await this.pool.connect().catch((error: unknown) => {
       throw new ConnectionLost(error);
     });
-    const hangUp = () => client.connection.stream.destroy();
-    const watchdog = setTimeout(hangUp, transactionTimeoutMs);
+    const watchdog = setTimeout(hangUp, transactionTimeoutMs, client);
     const pipeline = new Pipeline(client);
     const tx = new Transaction(pipeline.send);
     const opened = caller && this.admit(tx, caller);

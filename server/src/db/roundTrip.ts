@@ -46,7 +46,7 @@ export class RoundTrip implements pg.Submittable {
   private rows: (string | null)[][] = [];
 
   constructor(
-    private readonly statements: Statement[],
+    readonly statements: Statement[],
     readonly handleReadyForQuery: () => void,
     readonly handleError: (error: Error) => void,
   ) {}

@@ -15,11 +15,13 @@ import {
   type Subscription,
 } from 'rxjs';
 import { connectionConfig } from '../db/connection';
+import { Database } from '../db/database';
 import { Log } from '../log';
 import { Settings } from '../settings';
 import { eventChannel, type ServerEvent } from './publish';
 
-const pingMs = 3_000;
+const pingMs = 1_000;
+const silenceMs = 3_000;
 const reconnectMs = 500;
 
 /** Hears what every server publishes, over one connection of its own. */
@@ -32,7 +34,6 @@ export class Events implements OnModuleInit, OnModuleDestroy {
     const client = new pg.Client({
       ...connectionConfig(this.settings.DATABASE_URL),
       application_name: 'chulgo events',
-      query_timeout: pingMs,
     });
     const fail = (error: unknown) => {
       if (!subscriber.closed && this.listening.value) {
@@ -43,11 +44,19 @@ export class Events implements OnModuleInit, OnModuleDestroy {
       }
       subscriber.error(error);
     };
+    // Whatever silenced this connection has most likely silenced the others.
+    const hangUp = () => {
+      client.connection.stream.destroy();
+      this.db.hangUpAll();
+    };
     const listen = async () => {
       await client.connect();
       // Repeating LISTEN is harmless, and shows up a connection that was cut in silence.
       while (!subscriber.closed) {
-        await client.query(`listen ${eventChannel}`);
+        const silence = setTimeout(hangUp, silenceMs);
+        await client
+          .query(`listen ${eventChannel}`)
+          .finally(() => clearTimeout(silence));
         this.listening.next(true);
         await sleep(pingMs, undefined, { ref: false });
       }
@@ -67,7 +76,11 @@ export class Events implements OnModuleInit, OnModuleDestroy {
 
   private subscription?: Subscription;
 
-  constructor(private readonly settings: Settings, private readonly log: Log) {}
+  constructor(
+    private readonly settings: Settings,
+    private readonly db: Database,
+    private readonly log: Log,
+  ) {}
 
   async onModuleInit(): Promise<void> {
     this.subscription = this.heard.subscribe();
