@@ -6,6 +6,8 @@ Nexo 넥쏘|Porter 포터|Morning 모닝|Ray 레이|Seltos 셀토스|Niro 니로
 Sorento 쏘렌토 소렌토|Carnival 카니발|Tasman 타스만|Bongo 봉고|Mohave 모하비|Torres 토레스
 Tivoli 티볼리|Korando 코란도|Rexton 렉스턴|Actyon 액티언|Musso 무쏘|Koleos 콜레오스|Grand 그랑 그랜드
 Arkana 아르카나|Scenic 세닉|Trax 트랙스|Trailblazer 트레일블레이저|Traverse 트래버스|Colorado 콜로라도
+K3 케이3|K5 케이5|K8 케이8|K9 케이9|G70 지70|G80 지80|G90 지90|GV 지브이|EV 이브이|QM6 큐엠6
+AClass A클래스 에이클래스|CClass C클래스 씨클래스|EClass E클래스 이클래스|SClass S클래스 에스클래스
 Series 시리즈|Class 클래스|Maybach 마이바흐|Model 모델|Cybertruck 사이버트럭|Camry 캠리|Prius 프리우스
 Sienna 시에나|Crown 크라운|Alphard 알파드|RAV4 라브4|Cayenne 카이엔|Macan 마칸|Panamera 파나메라
 Taycan 타이칸|Golf 골프|Tiguan 티구안|Touareg 투아렉|Jetta 제타|Atlas 아틀라스|Cooper 쿠퍼

@@ -21,7 +21,7 @@ export default {
       'The phone number, email or ID image matches an account that was deleted while suspended.',
   },
   idCard: {
-    hint: 'Tap to zoom and rotate. Each view is logged.',
+    hint: 'Tap to zoom and rotate. Your access is logged.',
     replaced: 'New photo',
     same: 'Same photo',
     missing: 'No image is on file.',

@@ -87,7 +87,7 @@ export class Database implements OnApplicationShutdown {
   private async admit(tx: Transaction, caller: Caller): Promise<Identity> {
     const { rows } = await tx.send(enter, [caller.tokenHash, caller.allowed]);
     caller.admitted = true;
-    return rows[0] as Identity;
+    return rows[0];
   }
 
   private async commit<Result>(

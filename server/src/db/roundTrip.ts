@@ -1,9 +1,12 @@
 import pg from 'pg';
 
+/** The parts of a `pg` result that are kept. */
+export type Outcome = Pick<pg.QueryResult, 'rows' | 'rowCount'>;
+
 export interface Statement {
   query: pg.QueryConfig & { rowMode?: 'array' };
   values: unknown[];
-  resolve(result: { rows: unknown[] }): void;
+  resolve(result: Outcome): void;
 }
 
 interface Column {
@@ -85,7 +88,8 @@ export class RoundTrip implements pg.Submittable {
     this.rows.push(fields);
   }
 
-  handleCommandComplete(): void {
+  /** The tag ends with the number of rows, as in `UPDATE 3`. */
+  handleCommandComplete({ text: tag }: { text: string }): void {
     const statement = this.statements[this.answered++];
     if (!statement) {
       return;
@@ -105,6 +109,6 @@ export class RoundTrip implements pg.Submittable {
     this.prepared.set(name, columns);
     this.described = undefined;
     this.rows = [];
-    statement.resolve({ rows });
+    statement.resolve({ rows, rowCount: Number(/\d*$/.exec(tag)) });
   }
 }

@@ -5,11 +5,9 @@ import {
 } from 'drizzle-orm/node-postgres';
 import { PgDialect } from 'drizzle-orm/pg-core';
 import type { QueryConfig } from 'pg';
+import type { Outcome } from './roundTrip';
 
-export type Send = (
-  query: QueryConfig,
-  values?: unknown[],
-) => Promise<{ rows: unknown[] }>;
+export type Send = (query: QueryConfig, values?: unknown[]) => Promise<Outcome>;
 
 const dialect = new PgDialect({ casing: 'snake_case' });
 
