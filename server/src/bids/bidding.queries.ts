@@ -2,8 +2,7 @@ import { and, eq, sql } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 import { bidTermsSchema, type BidTerms } from '@chulgo/domain';
 import { prepared } from '../db/prepared';
-import { bids, callerId, requests } from '../db/schema';
-import { pricingColumns } from '../requests/requestView';
+import { bids, callerId } from '../db/schema';
 import { bidColumns } from './bidView';
 
 const requestId = sql.placeholder('requestId');
@@ -24,10 +23,6 @@ const sent = alias(bids, 'excluded');
 const isUnchanged = and(
   eq(bids.status, sent.status),
   ...termNames.map(name => eq(bids[name], sent[name])),
-);
-
-export const selectPricing = prepared(db =>
-  db.select(pricingColumns).from(requests).where(eq(requests.id, requestId)),
 );
 
 /** Locks the request, then reads the clock, and refuses a late or closed one. The policies on `bids` require it. */

@@ -1,40 +1,32 @@
 import { Injectable } from '@nestjs/common';
-import { LRUCache } from 'lru-cache';
 import {
   bidErrorsFor,
   bidTermsOf,
   type Bid,
   type BidInput,
-  type Pricing,
 } from '@chulgo/domain';
 import type { Caller } from '../db/caller';
 import { Database } from '../db/database';
 import { only } from '../db/select';
 import { found, invalid } from '../http/refusal';
-import {
-  admitBid,
-  saveBid,
-  selectMyBid,
-  selectPricing,
-  withdrawBid,
-} from './bidding.queries';
+import { KnownRequests } from '../requests/knownRequests.service';
+import { admitBid, saveBid, selectMyBid, withdrawBid } from './bidding.queries';
 import { withFigures } from './bidView';
 
 @Injectable()
 export class BiddingService {
-  /** A request's pricing never changes. Remembering it makes a bid one round trip. */
-  private readonly pricings = new LRUCache<string, Pricing>({ max: 50_000 });
-
-  constructor(private readonly db: Database) {}
+  constructor(
+    private readonly db: Database,
+    private readonly knownRequests: KnownRequests,
+  ) {}
 
   async place(
     caller: Caller,
     requestId: string,
     input: BidInput,
   ): Promise<Bid> {
-    const pricing =
-      this.pricings.get(requestId) ??
-      (await this.readPricing(caller, requestId));
+    const known = await this.knownRequests.load(caller, [requestId]);
+    const pricing = known(requestId).facts;
     const errors = bidErrorsFor(input, pricing);
     if (Object.keys(errors).length > 0) {
       // There is no use in correcting a bid that is late.
@@ -55,17 +47,5 @@ export class BiddingService {
       selectMyBid(tx, { requestId }),
     ]);
     found(mine);
-  }
-
-  private async readPricing(
-    caller: Caller,
-    requestId: string,
-  ): Promise<Pricing> {
-    const [rows] = await this.db.batch(caller, tx => [
-      selectPricing(tx, { requestId }),
-    ]);
-    const pricing = found(rows);
-    this.pricings.set(requestId, pricing);
-    return pricing;
   }
 }

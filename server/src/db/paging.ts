@@ -5,7 +5,7 @@ import { invalid } from '../http/refusal';
 
 const positionSchema = z.tuple([instantSchema.endsWith('Z'), idSchema]);
 
-export function cursorAt(at: string | null, id: string): string {
+function cursorAt(at: string | null, id: string): string {
   return Buffer.from(`${at} ${id}`).toString('base64url');
 }
 

@@ -28,7 +28,7 @@ export function feedValuesOf(query: FeedQuery) {
     regions: unlessEmpty(query.region?.map(regionKey)),
     patterns: unlessEmpty(searchWords(query.q ?? '').map(containing)),
     unbid: query.unbid || undefined,
-    limit: query.limit,
+    rowsToRead: query.limit + 1,
   };
 }
 

@@ -3,7 +3,7 @@ import { sql } from 'drizzle-orm';
 import type { FeedQuery } from '@chulgo/domain';
 import type { Caller } from '../db/caller';
 import { Database } from '../db/database';
-import { isoInstant, selectJsonPage, toJsonPage } from '../db/jsonPage';
+import { toPage } from '../db/paging';
 import { preparedByShape, type Given } from '../db/prepared';
 import { requests } from '../db/schema';
 import {
@@ -12,37 +12,52 @@ import {
   myBidStatus,
   type FeedValueName,
 } from './feed.query';
+import { KnownRequests } from './knownRequests.service';
 import { requestColumns } from './requestView';
 
-const rowColumns = Object.entries({
-  ...requestColumns,
-  deadline: isoInstant(requests.deadline),
-  createdAt: isoInstant(requests.createdAt),
-  myBidStatus,
-}).map(([name, column]) => [name, sql`${column}`.as(name)] as const);
-
-const selectPage = preparedByShape(
-  (db, given: Given<FeedValueName | 'rowsToRead'>) => {
-    const { where, order } = feedClauses(given);
-    const rows = db
-      .select(Object.fromEntries(rowColumns))
-      .from(requests)
-
-      .where(where)
-      .orderBy(...order)
-      .limit(sql.placeholder('rowsToRead'));
-    return selectJsonPage(db, rows.as('item'), sql.placeholder('limit'));
-  },
-);
+const selectPage = preparedByShape((db, given: Given<FeedValueName>) => {
+  const { where, order } = feedClauses(given);
+  return db
+    .select({ id: requests.id, bidCount: requestColumns.bidCount, myBidStatus })
+    .from(requests)
+    .where(where)
+    .orderBy(...order)
+    .limit(sql.placeholder('rowsToRead'));
+});
 
 @Injectable()
 export class FeedService {
-  constructor(private readonly db: Database) {}
+  constructor(
+    private readonly db: Database,
+    private readonly knownRequests: KnownRequests,
+  ) {}
 
-  /** A page of feed rows, already JSON. */
-  async page(caller: Caller, query: FeedQuery): Promise<string> {
-    const values = { ...feedValuesOf(query), rowsToRead: query.limit + 1 };
-    const [page] = await this.db.batch(caller, tx => [selectPage(tx, values)]);
-    return toJsonPage(page, values.closingFirst ? 'deadline' : 'createdAt');
+  /** A page of feed rows, as JSON. PostgreSQL chooses the rows, and gives the parts that change. */
+  async page(caller: Caller, query: FeedQuery): Promise<Buffer> {
+    const values = feedValuesOf(query);
+    const [rows] = await this.db.batch(caller, tx => [selectPage(tx, values)]);
+    const known = await this.knownRequests.load(
+      caller,
+      rows.map(row => row.id),
+    );
+    const sortedBy = values.closingFirst ? 'deadline' : 'createdAt';
+    const { items, nextCursor } = toPage(
+      rows,
+      query.limit,
+      row => known(row.id).facts[sortedBy],
+    );
+
+    const parts: Uint8Array[] = [];
+    let text = '{"items":[';
+    for (const [index, row] of items.entries()) {
+      parts.push(Buffer.from(text + (index ? ',{' : '{')), known(row.id).json);
+      text = `,"status":"open","bidCount":${
+        row.bidCount
+      },"myBidStatus":${JSON.stringify(row.myBidStatus)}}`;
+    }
+    return Buffer.concat([
+      ...parts,
+      Buffer.from(`${text}],"nextCursor":${JSON.stringify(nextCursor)}}`),
+    ]);
   }
 }
