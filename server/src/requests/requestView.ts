@@ -35,13 +35,6 @@ export const requestColumns = {
   status: requestStatus,
 };
 
-export const pricingColumns = {
-  productType: requests.productType,
-  priceMax: requests.priceMax,
-  downPayment: requests.downPayment,
-  downPaymentKind: requests.downPaymentKind,
-};
-
 export const isMyBidOnRequest = and(
   eq(bids.requestId, requests.id),
   eq(bids.dealerId, callerId),
