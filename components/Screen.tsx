@@ -5,6 +5,7 @@ import { KeyboardAvoidingView, View, type ScrollView } from 'react-native';
 import { SafeAreaView, type Edge } from 'react-native-safe-area-context';
 import { layout } from '../styles';
 import { spacing } from '../theme';
+import { Deferred } from './Deferred';
 import { FormScroll } from './FormScroll';
 import { OfflineBanner } from './OfflineBanner';
 import { ScreenHeader, type HeaderProps } from './ScreenHeader';
@@ -80,10 +81,12 @@ export function Screen({
             }
           >
             {lineScrolls && line}
-            {children}
+            <Deferred>{children}</Deferred>
           </FormScroll>
         ) : (
-          <View style={layout.fill}>{children}</View>
+          <View style={layout.fill}>
+            <Deferred>{children}</Deferred>
+          </View>
         )}
         {footer ? (
           <View style={[layout.gutter, styles.footer]}>{footer}</View>
