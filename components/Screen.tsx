@@ -63,34 +63,34 @@ export function Screen({
       <KeyboardAvoidingView behavior="padding" style={layout.fill}>
         <OfflineBanner />
         <ScreenHeader {...header} />
-        {!lineScrolls && (
-          <View style={[layout.gutter, styles.toolbar]}>
-            {line}
-            {toolbar}
-          </View>
-        )}
-        <View style={[styles.edge, scrolled && styles.edgeShown]} />
-        {scroll ? (
-          <FormScroll
-            ref={scrollRef}
-            tabIndex={0}
-            refreshControl={refreshControl}
-            contentContainerStyle={layout.page}
-            onScroll={({ nativeEvent }) =>
-              setScrolled(nativeEvent.contentOffset.y > 0)
-            }
-          >
-            {lineScrolls && line}
-            <Deferred>{children}</Deferred>
-          </FormScroll>
-        ) : (
-          <View style={layout.fill}>
-            <Deferred>{children}</Deferred>
-          </View>
-        )}
-        {footer ? (
-          <View style={[layout.gutter, styles.footer]}>{footer}</View>
-        ) : null}
+        <Deferred>
+          {!lineScrolls && (
+            <View style={[layout.gutter, styles.toolbar]}>
+              {line}
+              {toolbar}
+            </View>
+          )}
+          <View style={[styles.edge, scrolled && styles.edgeShown]} />
+          {scroll ? (
+            <FormScroll
+              ref={scrollRef}
+              tabIndex={0}
+              refreshControl={refreshControl}
+              contentContainerStyle={layout.page}
+              onScroll={({ nativeEvent }) =>
+                setScrolled(nativeEvent.contentOffset.y > 0)
+              }
+            >
+              {lineScrolls && line}
+              {children}
+            </FormScroll>
+          ) : (
+            <View style={layout.fill}>{children}</View>
+          )}
+          {footer ? (
+            <View style={[layout.gutter, styles.footer]}>{footer}</View>
+          ) : null}
+        </Deferred>
       </KeyboardAvoidingView>
     </SafeAreaView>
   );

@@ -1,5 +1,5 @@
 import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useState } from 'react';
+import { useCallback, useDeferredValue, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { periods, type Period } from '@chulgo/domain';
 import { useMetricsQuery } from '../../api/metrics';
@@ -14,7 +14,7 @@ import { Trend } from './Trend';
 export function Dashboard() {
   const { t } = useTranslation();
   const [period, setPeriod] = useState<Period>('month');
-  const query = useMetricsQuery(period);
+  const query = useMetricsQuery(useDeferredValue(period));
   const { currentData: metrics, refetch } = query;
   // The tab stays mounted, and a request that arrives meanwhile refreshes only the feed.
   useFocusEffect(

@@ -6,6 +6,7 @@ import {
   useEffect,
   useRef,
   useState,
+  type Ref,
 } from 'react';
 import {
   FlatList,
@@ -53,21 +54,16 @@ function useRows() {
   return deferred.length > 0 ? deferred : latest;
 }
 
-export const Feed = memo(() => {
+interface CardsProps {
+  rows: FeedRow[];
+  list: Ref<FlatList<FeedRow>>;
+}
+
+const Cards = memo(({ rows, list }: CardsProps) => {
   const dispatch = useAppDispatch();
-  const rows = useRows();
-  const filter = useAppSelector(selectFilter);
   const scrolled = useAppSelector(({ feed }) => feed.scrolled);
   const refreshControl = usePullToRefresh(() => dispatch(loadFeed('refresh')));
   const loadMore = useLoadMore();
-  const list = useRef<FlatList<FeedRow>>(null);
-  useScrollToTop(list);
-
-  const goToTop = useCallback(() => {
-    list.current?.scrollToOffset({ offset: 0, animated: false });
-    dispatch(returnedToTop());
-  }, [dispatch]);
-  useEffect(goToTop, [goToTop, filter]);
 
   function onScroll({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>) {
     const isAway = nativeEvent.contentOffset.y > topTolerance;
@@ -77,23 +73,41 @@ export const Feed = memo(() => {
   }
 
   return (
+    <FlatList
+      ref={list}
+      testID="feed"
+      data={rows}
+      renderItem={renderRow}
+      {...listWindow}
+      maintainVisibleContentPosition={scrolled ? holdPosition : undefined}
+      onScroll={onScroll}
+      onEndReached={loadMore}
+      refreshControl={refreshControl}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={[layout.grow, layout.gutter]}
+      ListHeaderComponent={rows.length > 0 ? FeedStart : null}
+      ListEmptyComponent={EmptyFeed}
+      ListFooterComponent={rows.length > 0 ? FeedEnd : null}
+    />
+  );
+});
+
+export const Feed = memo(() => {
+  const dispatch = useAppDispatch();
+  const rows = useRows();
+  const filter = useAppSelector(selectFilter);
+  const list = useRef<FlatList<FeedRow>>(null);
+  useScrollToTop(list);
+
+  const goToTop = useCallback(() => {
+    list.current?.scrollToOffset({ offset: 0, animated: false });
+    dispatch(returnedToTop());
+  }, [dispatch]);
+  useEffect(goToTop, [goToTop, filter]);
+
+  return (
     <>
-      <FlatList
-        ref={list}
-        testID="feed"
-        data={rows}
-        renderItem={renderRow}
-        {...listWindow}
-        maintainVisibleContentPosition={scrolled ? holdPosition : undefined}
-        onScroll={onScroll}
-        onEndReached={loadMore}
-        refreshControl={refreshControl}
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={[layout.grow, layout.gutter]}
-        ListHeaderComponent={rows.length > 0 ? FeedStart : null}
-        ListEmptyComponent={EmptyFeed}
-        ListFooterComponent={rows.length > 0 ? FeedEnd : null}
-      />
+      <Cards rows={rows} list={list} />
       <ArrivalsPill onPress={goToTop} />
     </>
   );
