@@ -1,7 +1,4 @@
-/**
- * How every long list draws its cards. A batch is drawn in one go, so it has to
- * fit in a frame. The rows on the screen never wait for their turn.
- */
+/** A list draws each batch in one go, and a tap that comes meanwhile has to wait for it. */
 export const listWindow = {
   initialNumToRender: 6,
   maxToRenderPerBatch: 2,

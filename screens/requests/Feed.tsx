@@ -79,6 +79,10 @@ const Cards = memo(({ rows, list }: CardsProps) => {
       data={rows}
       renderItem={renderRow}
       {...listWindow}
+      // Each batch has a fixed cost, so a long scroll drops fewer frames with a few large ones.
+      maxToRenderPerBatch={8}
+      updateCellsBatchingPeriod={500}
+      windowSize={7}
       maintainVisibleContentPosition={scrolled ? holdPosition : undefined}
       onScroll={onScroll}
       onEndReached={loadMore}
