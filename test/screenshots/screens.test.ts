@@ -9,11 +9,19 @@ import * as accounts from './tours/accounts';
 import * as bidding from './tours/bidding';
 import * as deals from './tours/deals';
 import * as review from './tours/review';
+import * as setbacks from './tours/setbacks';
 import * as states from './tours/states';
 
 const market = useMarket();
 const openPhone = usePhones(market);
-const tours = { ...accounts, ...bidding, ...deals, ...review, ...states };
+const tours = {
+  ...accounts,
+  ...bidding,
+  ...deals,
+  ...review,
+  ...setbacks,
+  ...states,
+};
 
 test('the picture in the README', async () => {
   const t = i18n.getFixedT('en');
