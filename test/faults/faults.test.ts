@@ -81,6 +81,7 @@ test('under faults, nothing is lost, late or leaked, and the servers recover by 
   site.nodes.forEach(assertRunning);
 
   console.info(summaryOf(run));
+  await site.sql('analyze');
   expect(await violationsIn(run)).toEqual([]);
   expect(isLongEnough(run), `done within ${MINUTES} minutes`).toBe(true);
 });

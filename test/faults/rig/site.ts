@@ -4,6 +4,7 @@ import { join } from 'node:path';
 import { onTestFinished } from 'vitest';
 import { createDatabase } from '../../../dev/postgres';
 import { startSmtpInbox } from '../../../dev/smtpInbox';
+import { createPool } from '../../../server/src/db/connection';
 import { Database } from '../../../server/src/db/database';
 import { migrate } from '../../../server/src/db/migrate';
 import { actorsOf } from '../../support/actors';
@@ -45,7 +46,16 @@ export async function startDatabase() {
 /** A whole deployment on loopback, and its users. It lasts until the test ends. */
 export async function startSite() {
   const { cluster, databaseUrl, db } = await startDatabase();
-  const sql = async text => (await db.pool.query(text)).rows;
+  // The checker joins whole tables, which the server's own time limit and planner settings don't suit.
+  const reports = await forThisTest(
+    createPool(databaseUrl, {
+      max: 3,
+      options: '',
+      statement_timeout: 120_000,
+    }),
+    pool => pool.end(),
+  );
+  const sql = async text => (await reports.query(text)).rows;
   await sql(await readFile(new URL('./witness.sql', import.meta.url), 'utf8'));
 
   const inbox = await forThisTest(startSmtpInbox());
