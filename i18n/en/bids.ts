@@ -3,6 +3,7 @@ export default {
   included: 'Included',
   none: 'None',
   notGiven: 'Not given',
+  offline: 'You can’t bid while you’re offline.',
   money: {
     readBack: '₩{{digits}} · {{said}}',
     meant: 'Did you mean {{meant}}?',

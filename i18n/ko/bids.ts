@@ -5,6 +5,7 @@ export default {
   included: '제공',
   none: '없음',
   notGiven: '미정',
+  offline: '오프라인에서는 입찰할 수 없어요.',
   money: {
     readBack: '{{said}} · ₩{{digits}}',
     meant: '혹시 {{meant}}인가요?',

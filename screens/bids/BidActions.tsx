@@ -38,9 +38,9 @@ export function BidActions({ request }: { request: FeedRow }) {
 
   return (
     <>
-      {closure && (
+      {(closure || offline) && (
         <Text variant="caption" color="muted" style={layout.centeredText}>
-          {t(`errors.failure.${closure}`)}
+          {t(closure ? `errors.failure.${closure}` : 'bids.offline')}
         </Text>
       )}
       <View style={layout.buttons}>

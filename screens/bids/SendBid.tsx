@@ -12,9 +12,11 @@ import { failureIn } from '../../api/failure';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { SubmitButton } from '../../components/SubmitButton';
+import { Text } from '../../components/Text';
 import { useSubmit } from '../../components/useSubmit';
 import { selectOffline } from '../../store/connection';
 import { useAppSelector } from '../../store/hooks';
+import { layout } from '../../styles';
 import { useBidFields } from './bidValues';
 import { doubtsAbout, type Doubt } from './doubts';
 import { DoubtsDialog } from './DoubtsDialog';
@@ -91,6 +93,11 @@ export function SendBid({ request, closure, title, onSent, onLate }: Props) {
     </>
   ) : (
     <>
+      {offline && (
+        <Text variant="caption" color="muted" style={layout.centeredText}>
+          {t('bids.offline')}
+        </Text>
+      )}
       <SubmitButton
         control={form.control}
         title={title}

@@ -97,7 +97,14 @@ test('Acceptance 11, offline: cached rows show under the banner, and Bid is disa
   await phone.sees(/^Offline/, 'Hyundai Santa Fe');
   await phone.tap(/Santa Fe/);
   expect(await phone.control('Bid').isDisabled()).toBe(true);
+  await phone.sees(/can’t bid while you’re offline/);
 
   await phone.set({ offline: false });
-  await expect.poll(() => phone.control('Bid').isDisabled()).toBe(false);
+  await phone.tap('Bid');
+  await phone.sees('Submit bid');
+  await phone.seesNo(/can’t bid while you’re offline/);
+
+  await phone.set({ offline: true });
+  await phone.sees(/can’t bid while you’re offline/);
+  expect(await phone.control('Submit bid').isDisabled()).toBe(true);
 });
