@@ -46,4 +46,8 @@ export async function setControls(changes: Partial<Controls>): Promise<void> {
   );
   controls.next({ ...controls.value, ...changes });
   localStorage.setItem(key, JSON.stringify(controls.value));
+  if ('denyNotifications' in changes) {
+    // A phone's owner leaves the app to change this, and the app looks again on their return.
+    document.dispatchEvent(new Event('visibilitychange'));
+  }
 }

@@ -5,11 +5,11 @@ const steps = [
   ],
   [
     'Approve',
-    'Under Accounts, fill in the reviewer on phone B and sign in. The mailed code appears at the foot of this panel. Approve the application, and phone A moves on by itself.',
+    'With Two phones ticked, fill in the reviewer from Accounts on phone B and sign in. The mailed code appears at the foot of this panel. Approve your own application, and phone A moves on by itself.',
   ],
   [
     'Bid',
-    'Under Customer, post a request. It arrives on phone A at once. Open it and bid.',
+    'Under Customer, post a request. It arrives on phone A at once. Open it and bid 85만 (₩850,000) a month, with a 50% residual and a service item.',
   ],
   [
     'Win',

@@ -73,8 +73,9 @@ export const signInAccounts = [
   },
   {
     label: 'Approved',
-    about: 'No bids or templates yet',
-    account: dealer('newcomer', '정도윤', '한결오토 일산지점', ['Hyundai'], {}),
+    about: 'No bids or templates yet, and an empty dashboard',
+    // No sample car is of this brand, so posting requests leaves the counts at zero.
+    account: dealer('newcomer', '정도윤', '한결오토 일산지점', ['Audi'], {}),
   },
   {
     label: 'Draft',

@@ -105,6 +105,25 @@ test('under npm run dev, a newcomer follows the guide from sign-up to a delivere
   await phone.tap('Complete');
   await page.getByText('Delivered', { exact: true }).waitFor();
 
+  await phone.tap(/^Profile/);
+  await controls.getByText('Settings').click();
+  await controls.getByLabel('Deny notifications').check();
+  await phone.sees('Notifications are off');
+
+  await desk.tap('Sign out');
+  await desk.sees('Sign out of Chulgo?');
+  await desk.tap('Sign out');
+  await desk.sees('Sign up');
+  await open('Accounts');
+  await page
+    .getByRole('listitem')
+    .filter({ hasText: 'newcomer@' })
+    .getByText('Fill in B')
+    .click();
+  await desk.tap('Sign in');
+  await desk.tap('Dashboard');
+  await desk.control(/^Response rate, —,/).waitFor();
+
   expect(errors).toEqual([]);
   expect(await dev.interrupt()).toEqual({
     code: 0,

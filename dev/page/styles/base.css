@@ -33,6 +33,11 @@ body {
   grid-template-columns: 1fr 400px;
   height: 100vh;
 }
+#page:empty::before {
+  content: 'Starting… The first visit waits for the app to be bundled.';
+  grid-column: 1 / -1;
+  margin: auto;
+}
 @media (max-width: 840px) {
   #page {
     grid-template: 100vh 100vh / 1fr;
