@@ -9,6 +9,8 @@ function project(name: string, seconds: number, globalSetup: string[] = []) {
       name,
       include: [`test/${name}/**/*.test.ts`],
       globalSetup,
+      // Files share no server or database, so they can share the modules that are slow to load.
+      isolate: false,
       execArgv: ['--expose-gc'],
       testTimeout: seconds * 1000,
       hookTimeout: seconds * 1000,

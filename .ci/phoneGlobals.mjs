@@ -1,4 +1,5 @@
 import { ESLint } from 'eslint';
+import { intlMissingFromHermes } from '../dev/missingIntl.js';
 
 // React Native's own ESLint preset also admits `window`, `document` and `navigator`.
 const providedByReactNative = [
@@ -20,16 +21,6 @@ const providedByReactNative = [
   'require',
   'setInterval',
   'setTimeout',
-];
-
-const intlMissingFromHermes = [
-  'DisplayNames',
-  'DurationFormat',
-  'ListFormat',
-  'Locale',
-  'PluralRules',
-  'RelativeTimeFormat',
-  'Segmenter',
 ];
 
 /** Each place where these files use a global that a phone lacks. */

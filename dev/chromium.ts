@@ -20,3 +20,25 @@ export function findChromium({ CHROMIUM_PATH, PATH = '' } = process.env) {
       );
   return candidates.find(canRun);
 }
+
+// This list replaces Playwright's, so it also names what would call out or disturb a page.
+const unwantedFeatures = [
+  // Each new window would otherwise spend a second drawing an address bar that nobody sees.
+  'WebUIOmniboxPopup',
+  'WebUIOmniboxAimPopup',
+  'SpareRendererForSitePerProcess',
+  'AimEnabled',
+  'DestroyProfileOnBrowserClose',
+  'HttpsUpgrades',
+  'LensOverlay',
+  'MediaRouter',
+  'NetworkTimeServiceQuerying',
+  'OptimizationHints',
+  'PaintHolding',
+  'PreconnectToSearch',
+];
+
+export const chromiumArgs = [
+  '--disable-gpu',
+  `--disable-features=${unwantedFeatures}`,
+];

@@ -1,14 +1,6 @@
 /** Runs in the page before the app, and takes away the parts of Intl that Hermes lacks. */
-export function limitIntlToHermes() {
-  for (const part of [
-    'DisplayNames',
-    'DurationFormat',
-    'ListFormat',
-    'Locale',
-    'PluralRules',
-    'RelativeTimeFormat',
-    'Segmenter',
-  ]) {
+export function limitIntlToHermes(missingParts: string[]) {
+  for (const part of missingParts) {
     Reflect.deleteProperty(Intl, part);
   }
   Intl.NumberFormat = new Proxy(Intl.NumberFormat, {

@@ -2,10 +2,11 @@
 import FormData from 'react-native/Libraries/Network/FormData';
 import XMLHttpRequest from 'react-native/Libraries/Network/XMLHttpRequest';
 import { limitIntlToHermes } from '../../dev/hermesIntl';
+import { intlMissingFromHermes } from '../../dev/missingIntl.js';
 
 /** Replaces Node's globals with those that the app finds on a phone. */
 export function installPhoneGlobals() {
-  limitIntlToHermes();
+  limitIntlToHermes(intlMissingFromHermes);
   delete global.crypto;
   Object.assign(global, {
     FormData,

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { sql } from 'drizzle-orm';
 import fc from 'fast-check';
-import { beforeAll, expect, test } from 'vitest';
+import { beforeAll, expect, test, vi } from 'vitest';
 import { periods, stages } from '@chulgo/domain';
 import { hashToken } from '../../server/src/auth/tokens';
 import { bids, deals, requests } from '../../server/src/db/schema';
@@ -18,8 +18,6 @@ import {
 import { useServer } from '../support/server';
 import { expectedMetrics } from './expectedMetrics';
 
-process.env.TZ = 'America/Los_Angeles';
-
 const server = useServer();
 const minute = 60_000;
 const iso = time => new Date(time).toISOString();
@@ -27,6 +25,8 @@ let partner;
 
 beforeAll(async () => {
   partner = await server.partner();
+  vi.stubEnv('TZ', 'America/Los_Angeles');
+  return vi.unstubAllEnvs;
 });
 
 function store(dealer, history) {

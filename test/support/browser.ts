@@ -3,8 +3,10 @@ import { chromium } from 'playwright-core';
 import { afterAll, afterEach, beforeAll, expect, inject } from 'vitest';
 import type { Controls } from '../../dev/browser/controls';
 import { storageKeys } from '../../dev/browser/storageKeys';
+import { chromiumArgs } from '../../dev/chromium';
 import { serveApp } from '../../dev/vite/builtApp';
 import { limitIntlToHermes } from '../../dev/hermesIntl';
+import { intlMissingFromHermes } from '../../dev/missingIntl.js';
 import { Phone } from './phone';
 
 interface PhoneOptions {
@@ -26,7 +28,7 @@ interface PhoneOptions {
 export function launchChromium() {
   return chromium.launch({
     executablePath: inject('browser').chromiumPath,
-    args: ['--disable-gpu'],
+    args: chromiumArgs,
   });
 }
 
@@ -88,7 +90,7 @@ export function usePhones(server: { url: string }) {
       storageState: { cookies: [], origins: [{ origin, localStorage }] },
     });
     context.setDefaultTimeout(20_000);
-    await context.addInitScript(limitIntlToHermes);
+    await context.addInitScript(limitIntlToHermes, intlMissingFromHermes);
     if (options.clockSkewMs) {
       await context.clock.setSystemTime(Date.now() + options.clockSkewMs);
     }
