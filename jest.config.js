@@ -19,5 +19,7 @@ const phone = (platform, other) => ({
 });
 
 module.exports = {
+  // The default leaves one core idle, which is half of a small machine.
+  maxWorkers: 2,
   projects: [app, phone('ios', 'android'), phone('android', 'ios')],
 };
