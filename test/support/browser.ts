@@ -28,7 +28,8 @@ interface PhoneOptions {
 export function launchChromium() {
   return chromium.launch({
     executablePath: inject('browser').chromiumPath,
-    args: chromiumArgs,
+    // A page lives too briefly to repay the optimising compilers.
+    args: [...chromiumArgs, '--js-flags=--no-maglev --no-turbofan'],
   });
 }
 
