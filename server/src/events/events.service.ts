@@ -21,7 +21,7 @@ import { Settings } from '../settings';
 import { eventChannel, type ServerEvent } from './publish';
 
 const pingMs = 1_000;
-const silenceMs = 3_000;
+const missedPingsAllowed = 3;
 const reconnectMs = 500;
 
 /** Hears what every server publishes, over one connection of its own. */
@@ -53,10 +53,15 @@ export class Events implements OnModuleInit, OnModuleDestroy {
       await client.connect();
       // Repeating LISTEN is harmless, and shows up a connection that was cut in silence.
       while (!subscriber.closed) {
-        const silence = setTimeout(hangUp, silenceMs);
+        // Counted in ticks, so that a stall of this process isn't taken for the database's silence.
+        let missed = 0;
+        const silence = setInterval(
+          () => ++missed === missedPingsAllowed && hangUp(),
+          pingMs,
+        );
         await client
           .query(`listen ${eventChannel}`)
-          .finally(() => clearTimeout(silence));
+          .finally(() => clearInterval(silence));
         this.listening.next(true);
         await sleep(pingMs, undefined, { ref: false });
       }
