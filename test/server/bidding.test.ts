@@ -161,6 +161,20 @@ test('parallel bids, double taps and withdrawals leave the count right', async (
   expect(await bidCount(request)).toBe(7);
 });
 
+test('a withdrawal that races the first bid is confirmed only if it withdrew it', async () => {
+  for (let round = 0; round < 150; round++) {
+    const request = await partner.request();
+    const [, answer] = await Promise.all([
+      dealer.bid(request),
+      sleep(round % 4).then(() => outcome(dealer.delete(bidPath(request)))),
+    ]);
+    const { myBidStatus } = await ok(dealer.get(`/requests/${request.id}`));
+    expect(['204: withdrawn', '404 not_found: submitted']).toContain(
+      `${answer}: ${myBidStatus}`,
+    );
+  }
+});
+
 test('a request that nobody chose on expires by the clock, and its bids are lost with no rank', async () => {
   const bidder = await server.dealer();
   const request = await partner.request();

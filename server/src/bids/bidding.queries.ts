@@ -52,17 +52,17 @@ export const saveBid = prepared(db =>
     .returning(bidColumns),
 );
 
+const wasStanding = eq(bids.status, 'submitted');
+
+/** One statement finds and withdraws, so a bid that commits meanwhile is never confirmed as withdrawn. */
 export const withdrawBid = prepared(db =>
   db
     .update(bids)
     .set({
       status: 'withdrawn',
-      revision: sql`${bids.revision} + 1`,
-      updatedAt: admittedAt,
+      revision: sql`${bids.revision} + case when ${wasStanding} then 1 else 0 end`,
+      updatedAt: sql`case when ${wasStanding} then ${admittedAt} else ${bids.updatedAt} end`,
     })
-    .where(and(isMine, eq(bids.status, 'submitted'))),
-);
-
-export const selectMyBid = prepared(db =>
-  db.select({ id: bids.id }).from(bids).where(isMine),
+    .where(isMine)
+    .returning({ id: bids.id }),
 );

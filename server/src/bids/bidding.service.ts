@@ -10,7 +10,7 @@ import { Database } from '../db/database';
 import { only } from '../db/select';
 import { found, invalid } from '../http/refusal';
 import { KnownRequests } from '../requests/knownRequests.service';
-import { admitBid, saveBid, selectMyBid, withdrawBid } from './bidding.queries';
+import { admitBid, saveBid, withdrawBid } from './bidding.queries';
 import { withFigures } from './bidView';
 
 @Injectable()
@@ -41,10 +41,9 @@ export class BiddingService {
   }
 
   async withdraw(caller: Caller, requestId: string): Promise<void> {
-    const [, , mine] = await this.db.batch(caller, tx => [
+    const [, mine] = await this.db.batch(caller, tx => [
       admitBid(tx, { requestId }),
       withdrawBid(tx, { requestId }),
-      selectMyBid(tx, { requestId }),
     ]);
     found(mine);
   }
