@@ -6,7 +6,8 @@ CREATE TABLE witness.requests (at timestamptz, LIKE requests);
 CREATE FUNCTION witness.note() RETURNS trigger LANGUAGE plpgsql SECURITY DEFINER AS $$
 BEGIN
   IF TG_TABLE_NAME = 'bids' THEN
-    INSERT INTO witness.bids SELECT clock_timestamp(), NEW.*;
+    -- A repeated call rewrites the row as it was.
+    INSERT INTO witness.bids SELECT clock_timestamp(), NEW.* WHERE NEW IS DISTINCT FROM OLD;
   ELSE
     INSERT INTO witness.requests SELECT clock_timestamp(), NEW.*;
   END IF;
