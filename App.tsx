@@ -1,5 +1,5 @@
 import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
-import { makeStyles, ThemeProvider } from '@rneui/themed';
+import { ThemeProvider } from '@rneui/themed';
 import { useEffect, useLayoutEffect, useState } from 'react';
 import { StatusBar, useColorScheme } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
@@ -7,6 +7,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
 import { ConfirmProvider } from './components/confirm';
 import { ErrorBoundary } from './components/ErrorBoundary';
+import { makeStyles } from './components/makeStyles';
 import { ToastHost } from './components/toast';
 import { DeviceContext, type Device } from './device';
 import { i18n } from './i18n';

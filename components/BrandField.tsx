@@ -1,5 +1,5 @@
 import { Picker } from '@react-native-picker/picker';
-import { makeStyles, useTheme } from '@rneui/themed';
+import { useTheme } from '@rneui/themed';
 import { useController, type FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -8,6 +8,7 @@ import { useFormat } from '../i18n/useFormat';
 import { fonts } from '../theme';
 import { Field } from './Field';
 import { useInputStyles } from './Input';
+import { makeStyles } from './makeStyles';
 import type { Bound } from './TextField';
 
 /** Chooses one brand with the system's own picker. */

@@ -1,8 +1,8 @@
-import { makeStyles } from '@rneui/themed';
 import type { ReactNode } from 'react';
 import { View, type ViewProps } from 'react-native';
 import { layout } from '../styles';
 import { radius, spacing } from '../theme';
+import { makeStyles } from './makeStyles';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 

@@ -1,9 +1,9 @@
-import { makeStyles } from '@rneui/themed';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { layout } from '../styles';
 import { spacing, touchTarget } from '../theme';
 import { Icon, type IconName } from './Icon';
+import { makeStyles } from './makeStyles';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 

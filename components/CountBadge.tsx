@@ -1,6 +1,6 @@
-import { makeStyles } from '@rneui/themed';
 import { View, type ViewProps } from 'react-native';
 import { radius, spacing } from '../theme';
+import { makeStyles } from './makeStyles';
 import { Text } from './Text';
 
 export function shortCount(count: number): string {

@@ -1,4 +1,4 @@
-import { makeStyles, Overlay } from '@rneui/themed';
+import { Overlay } from '@rneui/themed';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -6,6 +6,7 @@ import { layout } from '../styles';
 import { radius, spacing } from '../theme';
 import { Button } from './Button';
 import { FormScroll } from './FormScroll';
+import { makeStyles } from './makeStyles';
 import { Text } from './Text';
 
 export interface Question {

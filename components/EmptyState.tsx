@@ -1,9 +1,9 @@
-import { makeStyles } from '@rneui/themed';
 import { View } from 'react-native';
 import { layout } from '../styles';
 import { radius, spacing } from '../theme';
 import { Button, type Action } from './Button';
 import { Icon, type IconName } from './Icon';
+import { makeStyles } from './makeStyles';
 import { Text } from './Text';
 
 interface Props {

@@ -1,4 +1,4 @@
-import { makeStyles, useTheme } from '@rneui/themed';
+import { useTheme } from '@rneui/themed';
 import {
   useContext,
   useRef,
@@ -11,6 +11,7 @@ import { TextInput, View, type TextInputProps } from 'react-native';
 import { fonts, radius, spacing, touchTarget } from '../theme';
 import { FocusReport } from './FormScroll';
 import { Icon, type IconName } from './Icon';
+import { makeStyles } from './makeStyles';
 import { Text } from './Text';
 
 type NativeProps = TextInputProps & { ref?: Ref<TextInput> };

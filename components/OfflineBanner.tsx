@@ -1,10 +1,10 @@
-import { makeStyles } from '@rneui/themed';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { selectOffline } from '../store/connection';
 import { useAppSelector } from '../store/hooks';
 import { layout } from '../styles';
 import { Icon } from './Icon';
+import { makeStyles } from './makeStyles';
 import { Text } from './Text';
 
 export function OfflineBanner() {

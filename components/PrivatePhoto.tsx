@@ -1,4 +1,4 @@
-import { makeStyles, useTheme } from '@rneui/themed';
+import { useTheme } from '@rneui/themed';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
@@ -12,6 +12,7 @@ import { usePhotoQuery } from '../api/media';
 import { layout } from '../styles';
 import { radius } from '../theme';
 import { Icon } from './Icon';
+import { makeStyles } from './makeStyles';
 
 export interface PrivatePhotoProps extends Pick<ViewProps, 'style'> {
   /** As the API gives it: `/media/<id>`. */

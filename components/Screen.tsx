@@ -1,5 +1,4 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
-import { makeStyles } from '@rneui/themed';
 import { useContext, useState, type ReactNode, type RefObject } from 'react';
 import { KeyboardAvoidingView, View, type ScrollView } from 'react-native';
 import { SafeAreaView, type Edge } from 'react-native-safe-area-context';
@@ -7,6 +6,7 @@ import { layout } from '../styles';
 import { spacing } from '../theme';
 import { Deferred } from './Deferred';
 import { FormScroll } from './FormScroll';
+import { makeStyles } from './makeStyles';
 import { OfflineBanner } from './OfflineBanner';
 import { ScreenHeader, type HeaderProps } from './ScreenHeader';
 import { Text } from './Text';

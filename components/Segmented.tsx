@@ -1,8 +1,9 @@
-import { ButtonGroup, makeStyles } from '@rneui/themed';
+import { ButtonGroup } from '@rneui/themed';
 import { createContext, useContext } from 'react';
 import { View, type PressableProps } from 'react-native';
 import { layout } from '../styles';
 import { radius, spacing, touchTarget } from '../theme';
+import { makeStyles } from './makeStyles';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 

@@ -1,4 +1,3 @@
-import { makeStyles } from '@rneui/themed';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Image, View } from 'react-native';
@@ -13,6 +12,7 @@ import { Button } from './Button';
 import { useConfirm } from './confirm';
 import { failureMessage } from './failures';
 import { IconButton } from './IconButton';
+import { makeStyles } from './makeStyles';
 import { Text } from './Text';
 
 /** A photo on its way up: its progress, or why it failed and what can be done. */

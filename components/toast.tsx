@@ -1,4 +1,3 @@
-import { makeStyles } from '@rneui/themed';
 import { AccessibilityInfo, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, {
@@ -8,6 +7,7 @@ import Toast, {
 import { layout } from '../styles';
 import { radius, spacing } from '../theme';
 import { Icon } from './Icon';
+import { makeStyles } from './makeStyles';
 import { Text } from './Text';
 
 export function showToast(

@@ -1,10 +1,10 @@
 import type { BottomTabNavigationOptions } from '@react-navigation/bottom-tabs';
-import { makeStyles } from '@rneui/themed';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { CountBadge, shortCount } from '../components/CountBadge';
 import { Icon, type IconName } from '../components/Icon';
+import { makeStyles } from '../components/makeStyles';
 import { Text } from '../components/Text';
 import { layout } from '../styles';
 import { radius, spacing } from '../theme';

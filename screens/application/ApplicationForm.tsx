@@ -1,10 +1,10 @@
-import { makeStyles } from '@rneui/themed';
 import { useEffect, useRef, type PropsWithChildren } from 'react';
 import { FormProvider } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Image, View, type ScrollView } from 'react-native';
 import { ApplicantFields } from '../../components/ApplicantFields';
 import { Card } from '../../components/Card';
+import { makeStyles } from '../../components/makeStyles';
 import { OpenablePhoto } from '../../components/OpenablePhoto';
 import { PhotoButtons } from '../../components/PhotoButtons';
 import { Screen } from '../../components/Screen';

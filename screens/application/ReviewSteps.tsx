@@ -1,8 +1,8 @@
-import { makeStyles } from '@rneui/themed';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { Me } from '@chulgo/domain';
 import { Icon } from '../../components/Icon';
+import { makeStyles } from '../../components/makeStyles';
 import { Text } from '../../components/Text';
 import { useFormat } from '../../i18n/useFormat';
 import { layout } from '../../styles';

@@ -1,6 +1,6 @@
-import { makeStyles } from '@rneui/themed';
 import { View } from 'react-native';
 import { Button, type Action } from '../../components/Button';
+import { makeStyles } from '../../components/makeStyles';
 import { Text } from '../../components/Text';
 import { layout } from '../../styles';
 import { radius, spacing } from '../../theme';

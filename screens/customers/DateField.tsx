@@ -1,4 +1,3 @@
-import { makeStyles } from '@rneui/themed';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -8,6 +7,7 @@ import { failureOf } from '../../api/failure';
 import { failureMessage } from '../../components/failures';
 import { Field } from '../../components/Field';
 import { Icon } from '../../components/Icon';
+import { makeStyles } from '../../components/makeStyles';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { useServerClock } from '../../components/useServerClock';

@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { makeStyles } from '@rneui/themed';
 import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -8,6 +7,7 @@ import { Card } from '../../components/Card';
 import { toastFailure } from '../../components/failures';
 import { Icon } from '../../components/Icon';
 import { IconButton } from '../../components/IconButton';
+import { makeStyles } from '../../components/makeStyles';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { useFormat } from '../../i18n/useFormat';

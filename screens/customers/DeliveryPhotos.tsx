@@ -1,4 +1,3 @@
-import { makeStyles } from '@rneui/themed';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { limits, type Deal } from '@chulgo/domain';
@@ -6,6 +5,7 @@ import { useRemovePhotoMutation } from '../../api/deals';
 import { useConfirm } from '../../components/confirm';
 import { toastFailure } from '../../components/failures';
 import { Icon } from '../../components/Icon';
+import { makeStyles } from '../../components/makeStyles';
 import { OpenablePhoto } from '../../components/OpenablePhoto';
 import { PhotoUploader } from '../../components/PhotoUploader';
 import { Text } from '../../components/Text';

@@ -1,8 +1,8 @@
-import { makeStyles } from '@rneui/themed';
 import { Fragment } from 'react';
 import { View } from 'react-native';
 import { liveStages, stages, type LiveStage } from '@chulgo/domain';
 import { Icon } from '../../components/Icon';
+import { makeStyles } from '../../components/makeStyles';
 import { layout } from '../../styles';
 import { radius, spacing } from '../../theme';
 import { stageIcons } from './stageIcons';

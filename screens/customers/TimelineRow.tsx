@@ -1,7 +1,7 @@
-import { makeStyles } from '@rneui/themed';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Icon, type IconName } from '../../components/Icon';
+import { makeStyles } from '../../components/makeStyles';
 import { Text } from '../../components/Text';
 import { useFormat } from '../../i18n/useFormat';
 import { layout } from '../../styles';

@@ -1,6 +1,7 @@
-import { makeStyles, useTheme } from '@rneui/themed';
+import { useTheme } from '@rneui/themed';
 import { View } from 'react-native';
 import { BarChart } from 'react-native-svg-charts';
+import { makeStyles } from '../../components/makeStyles';
 import { layout } from '../../styles';
 import { radius, type ColorName } from '../../theme';
 

@@ -1,9 +1,9 @@
-import { makeStyles } from '@rneui/themed';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import type { Metrics } from '@chulgo/domain';
 import { Card } from '../../components/Card';
 import { Icon } from '../../components/Icon';
+import { makeStyles } from '../../components/makeStyles';
 import { Text } from '../../components/Text';
 import { useFormat } from '../../i18n/useFormat';
 import { layout } from '../../styles';

@@ -1,7 +1,7 @@
-import { makeStyles } from '@rneui/themed';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Icon } from '../../components/Icon';
+import { makeStyles } from '../../components/makeStyles';
 import { PrivatePhoto } from '../../components/PrivatePhoto';
 import { layout } from '../../styles';
 import { radius } from '../../theme';

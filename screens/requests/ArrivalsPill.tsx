@@ -1,7 +1,7 @@
-import { makeStyles } from '@rneui/themed';
 import { useTranslation } from 'react-i18next';
 import { Icon } from '../../components/Icon';
 import { shortCount } from '../../components/CountBadge';
+import { makeStyles } from '../../components/makeStyles';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { selectWaitingRows } from '../../store/feed/selectors';

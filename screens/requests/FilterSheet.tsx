@@ -6,13 +6,13 @@ import {
   type BottomSheetBackgroundProps,
 } from '@gorhom/bottom-sheet';
 import { useFocusEffect } from '@react-navigation/native';
-import { makeStyles } from '@rneui/themed';
 import { useCallback, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BackHandler, Keyboard, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button } from '../../components/Button';
 import { IconButton } from '../../components/IconButton';
+import { makeStyles } from '../../components/makeStyles';
 import { Text } from '../../components/Text';
 import { layout } from '../../styles';
 import { radius, spacing } from '../../theme';

@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
-import { makeStyles } from '@rneui/themed';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Card } from '../../components/Card';
 import { Icon } from '../../components/Icon';
+import { makeStyles } from '../../components/makeStyles';
 import { Text } from '../../components/Text';
 import { useFormat } from '../../i18n/useFormat';
 import { selectNextUnbid } from '../../store/feed/selectors';
