@@ -79,6 +79,10 @@ export function createClient(apiUrl: string) {
       http.defaults.headers.common.Authorization = authorization;
     },
 
+    /** A call for a session that the app has left. How it ends says nothing about the present one. */
+    sendAs: (Authorization: string, call: AxiosRequestConfig) =>
+      exchange({ ...call, headers: { Authorization } }),
+
     async send<Data>(call: AxiosRequestConfig): Promise<Answer<Data>> {
       const sentAs = authorization;
       const answer = await exchange<Data>(call);

@@ -3,6 +3,7 @@ import {
   createListenerMiddleware,
   isAnyOf,
 } from '@reduxjs/toolkit';
+import { Subject } from 'rxjs';
 import { accountApi } from '../api/account';
 import { authApi } from '../api/auth';
 import { api } from '../api/base';
@@ -50,6 +51,7 @@ export function createStore(device: Device) {
     cache: createCache(disk),
     sessionTurns: createTurns(),
     tickTurns: createTurns(),
+    leftSessions: new Subject(),
   };
   const store = configureStore({
     reducer,

@@ -50,10 +50,13 @@ export const forgetSession =
       await eraseAccounts(disk, device.files);
     });
 
-/** Works offline too: the server is told if it can be reached, and is not waited for. */
+/** Works offline too: the server is told when it can be reached, and is not waited for. */
 export const signOut =
   (): AppThunk<Promise<void>> =>
-  (dispatch, _getState, { client }) => {
-    void client.send({ method: 'POST', url: '/auth/signout' });
+  (dispatch, _getState, { client, leftSessions }) => {
+    const authorization = client.authorization();
+    if (authorization) {
+      leftSessions.next(authorization);
+    }
     return dispatch(forgetSession());
   };

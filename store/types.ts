@@ -3,6 +3,7 @@ import type {
   ThunkDispatch,
   UnknownAction,
 } from '@reduxjs/toolkit';
+import type { Subject } from 'rxjs';
 import type { Client } from '../api/client';
 import type { Device } from '../device';
 import type { Cache } from './disk/cache';
@@ -18,6 +19,8 @@ export interface Services {
   cache: Cache;
   sessionTurns: Turns;
   tickTurns: Turns;
+  /** The `Authorization` header of each session that was signed out of. */
+  leftSessions: Subject<string>;
 }
 
 export type RootState = ReturnType<typeof reducer>;

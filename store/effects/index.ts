@@ -12,6 +12,7 @@ import { followAccount } from './account';
 import { followConnection } from './connection';
 import type { EffectContext } from './context';
 import { keepFeed } from './feed';
+import { endLeftSessions } from './leftSessions';
 import { followServer } from './live';
 import { keepOfflineCopies } from './offlineCopies';
 import { persist } from './persist';
@@ -25,6 +26,7 @@ const effects = [
   keepFeed,
   followServer,
   sendQueues,
+  endLeftSessions,
 ];
 
 interface Store {

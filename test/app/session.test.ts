@@ -186,3 +186,26 @@ test('signing out tells the server, and a late answer neither shows nor ends the
     await rig.dispatch(signOut());
   }
 });
+
+test('a session that was left offline is ended on reconnect, and the next one is left alone', async () => {
+  const first = await rig.signIn();
+  await rig.setOnline(false);
+  await rig.dispatch(signOut());
+  await pass(1_000);
+  expect(rig.phone.token).toBeNull();
+  expect(everythingHeld()).not.toContain(first.id);
+
+  const tokens = () =>
+    rig.server.callsTo('POST /auth/signout').map(call => call.token);
+  rig.server.routes['POST /auth/signout'] = refuse('unavailable');
+  await rig.setOnline(true);
+  const second = await rig.signIn();
+  await eventually(() => expect(tokens()).toContain(first.id));
+
+  rig.server.calls = [];
+  rig.server.accounts.delete(first.id);
+  await eventually(() => expect(tokens()).toEqual([first.id]));
+  await pass(15_000);
+  expect(tokens()).toEqual([first.id]);
+  expect(rig.select(selectMe)).toEqual(second);
+});

@@ -40,6 +40,7 @@ export async function startScriptedServer() {
     stop: () => http.close().closeAllConnections(),
     routes: {
       'GET /health/live': () => ({}),
+      'POST /auth/signout': () => '',
       'GET /me': ({ token }) => server.accounts.get(token),
       'GET /requests': ({ query }) => {
         const rows = server.requests.filter(
