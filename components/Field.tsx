@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 import { layout } from '../styles';
 import { spacing } from '../theme';
+import { useErrorView } from './firstError';
 import { Text } from './Text';
 
 interface Props extends Pick<ViewProps, 'style' | 'children'> {
@@ -15,8 +16,9 @@ interface Props extends Pick<ViewProps, 'style' | 'children'> {
 /** Puts a label above any control, and its hint or error below. */
 export function Field({ label, hint, error, counter, style, children }: Props) {
   const note = error || hint;
+  const ref = useErrorView(Boolean(error));
   return (
-    <View style={[styles.field, style]}>
+    <View ref={ref} style={[styles.field, style]}>
       {label ? <Text variant="label">{label}</Text> : null}
       {children}
       {note || counter ? (

@@ -2,8 +2,6 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useNavigation } from '@react-navigation/native';
 import { Controller, FormProvider, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { useRef } from 'react';
-import type { ScrollView } from 'react-native';
 import { signUpInputSchema } from '@chulgo/domain';
 import { useSignUpMutation } from '../../api/auth';
 import { ApplicantFields } from '../../components/ApplicantFields';
@@ -20,14 +18,6 @@ import { useSubmit } from '../../components/useSubmit';
 import { useFormat } from '../../i18n/useFormat';
 import { layout } from '../../styles';
 
-const textFields = [
-  'email',
-  'password',
-  'name',
-  'phone',
-  'dealership',
-] as const;
-
 const blank = {
   email: '',
   password: '',
@@ -42,31 +32,21 @@ export function SignUp() {
   const { t } = useTranslation();
   const { language, fieldError } = useFormat();
   const navigation = useNavigation();
-  const scroll = useRef<ScrollView>(null);
   const [signUp] = useSignUpMutation();
   const form = useForm({
     resolver: zodResolver(signUpInputSchema),
     defaultValues: blank,
   });
   const { control } = form;
-  const send = useSubmit(form, input =>
+  const submit = useSubmit(form, input =>
     signUp({ ...input, language }).unwrap(),
   );
   useLeaveGuard(form.formState.isDirty);
-
-  async function submit() {
-    await send();
-    // A wrong text field takes the focus. The brand and the consent can't, and may be out of sight.
-    if (!textFields.some(name => form.getFieldState(name).invalid)) {
-      scroll.current?.scrollToEnd();
-    }
-  }
 
   return (
     <Screen
       title={t('auth.signUp.title')}
       subtitle={t('auth.signUp.subtitle')}
-      scrollRef={scroll}
       footer={
         <SubmitButton
           control={control}

@@ -6,6 +6,7 @@ import {
   type TemplatePatch,
 } from '@chulgo/domain';
 import { Button } from '../../components/Button';
+import { refusals } from '../../components/firstError';
 import { NameDialog } from '../templates/NameDialog';
 import { useBidFields } from './bidValues';
 import { templateTermsOf, termsSchema, textFields } from './terms/values';
@@ -20,7 +21,9 @@ export function SaveAsTemplate({ request }: { request: QuoteRequest }) {
     const terms = termsSchema.safeParse(getValues()).data;
     if (!terms) {
       const filled = textFields.filter(field => getValues(field));
-      void trigger([...filled, 'services'], { shouldFocus: true });
+      void trigger([...filled, 'services'], { shouldFocus: true }).then(() =>
+        refusals.next(),
+      );
       return;
     }
     const termMonths = terms.termMonths ?? request.termMonths;

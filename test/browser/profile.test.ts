@@ -26,7 +26,10 @@ async function signInElsewhere({ email, password }) {
 }
 
 test('after an edit, the preview holds just what a partner receives', async () => {
-  const { partner, dealer, phone } = await openProfile();
+  const { partner, dealer, phone } = await openProfile(
+    {},
+    { width: 320, height: 568 },
+  );
   const bid = await dealer.bid(await partner.request({ brand: 'Volvo' }));
   const received = async () =>
     (await ok(partner.get(`/partner/requests/${bid.requestId}/bids`))).items[0]
@@ -44,6 +47,7 @@ test('after an edit, the preview holds just what a partner receives', async () =
   await phone.seesPicture('Profile photo');
   await phone.tap('Save');
   await phone.sees('501 / 500', /too long/i);
+  await phone.seesUnscrolled(/too long/i);
   expect(await phone.accessibilityFaults()).toEqual([]);
   await phone.fill({ Introduction: '견적 그대로 <b>100%</b> 출고' });
   await phone.tap('Save');

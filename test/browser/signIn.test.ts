@@ -98,7 +98,7 @@ test('sign-up names each mistake, needs consent, and loses nothing on the way', 
   const password = randomPassword();
   const signIn = () =>
     server.client().post('/auth/signin', { email, password });
-  const phone = await openPhone();
+  const phone = await openPhone({ width: 320, height: 568 });
   await phone.tap('Sign up');
   await phone.fill({
     Name: '김민준',
@@ -120,10 +120,12 @@ test('sign-up names each mistake, needs consent, and loses nothing on the way', 
   await phone.tap('Back');
   await phone.tap('Keep editing');
 
-  await phone.tap('I agree to the privacy notice');
   await phone.fill({ Phone: '+82 10-2345-6789', Email: existing.email });
   await phone.tap('Create account');
-  await phone.sees(/already has an account/);
+  await phone.seesUnscrolled(/Agree to the privacy notice to/);
+  await phone.tap('I agree to the privacy notice');
+  await phone.tap('Create account');
+  await phone.seesUnscrolled(/already has an account/);
 
   await phone.fill({ Email: email });
   await phone.tap('Create account');

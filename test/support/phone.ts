@@ -92,6 +92,21 @@ export class Phone {
     }
   }
 
+  /** Waits until all of the text is in view, with no scrolling by the user. */
+  seesUnscrolled(text: Name) {
+    const isInView = node =>
+      new Promise(resolve => {
+        const observer = new IntersectionObserver(([{ intersectionRatio }]) => {
+          observer.disconnect();
+          resolve(intersectionRatio > 0.99);
+        });
+        observer.observe(node);
+      });
+    return vi.waitUntil(() => this.text(text).first().evaluate(isInView), {
+      timeout: 20_000,
+    });
+  }
+
   /** Waits until the text is gone. First wait for the screen that would hold it. */
   seesNo(text: Name) {
     return this.text(text).first().waitFor({ state: 'detached' });
