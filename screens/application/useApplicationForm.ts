@@ -2,14 +2,22 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import * as z from 'zod';
 import { applicantSchema, formatPhone } from '@chulgo/domain';
 import { useSubmitApplicationMutation } from '../../api/account';
-import { showFailureIn } from '../../components/failures';
 import { useSubmit } from '../../components/useSubmit';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { selectMe } from '../../store/session';
 import { addUpload, retryUpload } from '../../store/uploadQueue';
 import { selectUploads } from '../../store/uploads';
+import { useFormDraft } from '../../store/useFormDraft';
+
+const draftSchema = z.object({
+  name: z.string(),
+  phone: z.string(),
+  dealership: z.string(),
+  brandAffiliation: z.string(),
+});
 
 /** The photo that goes with the details is the one just picked, else one that failed to upload, else the one on file. */
 export function useApplicationForm(onSubmitted: () => void) {
@@ -35,6 +43,7 @@ export function useApplicationForm(onSubmitted: () => void) {
         }
       : undefined,
   });
+  useFormDraft(form, 'application', draftSchema);
 
   const submit = useSubmit(form, async applicant => {
     const target = { kind: 'idCard', applicant } as const;
@@ -46,8 +55,9 @@ export function useApplicationForm(onSubmitted: () => void) {
       setPicked(undefined);
       const failure = await dispatch(withNewPhoto);
       if (failure?.fields) {
-        showFailureIn(form, failure);
-      } else if (!failure) {
+        throw failure;
+      }
+      if (!failure) {
         onSubmitted();
       }
     } else if (onFile) {

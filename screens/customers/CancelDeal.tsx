@@ -36,6 +36,7 @@ export function CancelDeal({ deal }: { deal: Deal }) {
       />
       {asking && (
         <ReasonDialog
+          draftKey={`cancel/${deal.id}`}
           title={t('customers.cancel.title')}
           message={t('customers.cancel.message')}
           confirm={t('customers.cancel.action')}

@@ -81,6 +81,7 @@ export function DecisionButton({
       {asked && (
         <ReasonDialog
           {...question}
+          draftKey={`${decision}/${asked.id}`}
           destructive
           suggestions={
             decision === 'reject'

@@ -3,6 +3,7 @@ import type { StaticScreenProps } from '@react-navigation/native';
 import { FormProvider, useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import * as z from 'zod';
 import {
   limits,
   productTypes,
@@ -20,6 +21,7 @@ import { SubmitButton } from '../../components/SubmitButton';
 import { TextField } from '../../components/TextField';
 import { useLeaveGuard } from '../../components/useLeaveGuard';
 import { useSubmit } from '../../components/useSubmit';
+import { useFormDraft } from '../../store/useFormDraft';
 import { layout } from '../../styles';
 import { OfferFields } from '../bids/terms/OfferFields';
 import { PriceFields } from '../bids/terms/PriceFields';
@@ -27,6 +29,7 @@ import {
   templateTermsOf,
   termsSchema,
   termsValuesOf,
+  termsValuesSchema,
 } from '../bids/terms/values';
 import { useAllTemplates } from './useAllTemplates';
 import { useSaveTemplate } from './useSaveTemplate';
@@ -36,6 +39,11 @@ const resolver = zodResolver(
     templateSchema.pick({ name: true, productType: true }).shape,
   ),
 );
+
+const draftSchema = termsValuesSchema.extend({
+  name: z.string(),
+  productType: templateSchema.shape.productType,
+});
 
 export function TemplateForm({
   route,
@@ -74,6 +82,7 @@ function Form({ template }: { template?: BidTemplate }) {
       productType: template?.productType ?? null,
     },
   });
+  useFormDraft(form, `template/${template?.id ?? 'new'}`, draftSchema);
   const { control } = form;
   const { field: product } = useController({ control, name: 'productType' });
   const leaveSaved = useLeaveGuard(form.formState.isDirty);

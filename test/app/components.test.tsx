@@ -1,7 +1,9 @@
+import { configureStore } from '@reduxjs/toolkit';
 import { ThemeProvider } from '@rneui/themed';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { Profiler, useState } from 'react';
 import { Keyboard, ScrollView, View } from 'react-native';
+import { Provider } from 'react-redux';
 import { hourMs } from '@chulgo/domain';
 import { noteServerTime } from '../../api/clock';
 import { Button } from '../../components/Button';
@@ -15,13 +17,18 @@ import { ReasonDialog } from '../../components/ReasonDialog';
 import { SearchField } from '../../components/SearchField';
 import { Segmented } from '../../components/Segmented';
 import { Text } from '../../components/Text';
+import { sessionExpired, sessionOpened } from '../../store/lifecycle';
+import { reducer } from '../../store/reducer';
 import { fonts, themes } from '../../theme';
-import { at, start } from './rig/samples';
+import { aDealer, at, start } from './rig/samples';
 
+const store = configureStore({ reducer });
 const wrapper = ({ children }) => (
-  <ThemeProvider theme={themes.light}>
-    <ConfirmProvider>{children}</ConfirmProvider>
-  </ThemeProvider>
+  <Provider store={store}>
+    <ThemeProvider theme={themes.light}>
+      <ConfirmProvider>{children}</ConfirmProvider>
+    </ThemeProvider>
+  </Provider>
 );
 const show = element => render(element, { wrapper });
 const pass = ms => act(() => jest.advanceTimersByTimeAsync(ms));
@@ -86,6 +93,7 @@ test('a reason is required, sent once for a double tap, and kept when sending fa
   const onClose = jest.fn();
   show(
     <ReasonDialog
+      draftKey="reject"
       title="Reject?"
       confirm="Reject"
       suggestions={['Blurry ID']}
@@ -106,6 +114,38 @@ test('a reason is required, sent once for a double tap, and kept when sending fa
   await tap('Reject');
   expect(onSubmit).toHaveBeenLastCalledWith('Blurry ID');
   expect(onClose).toHaveBeenCalledTimes(1);
+});
+
+test('a reason outlasts an ended session, returns only to its own question, and goes when the dialog is closed', async () => {
+  const signIn = () => {
+    const { drafts } = store.getState();
+    const unsent = {
+      drafts,
+      ticks: [],
+      refusedTicks: [],
+      contacts: [],
+      uploads: [],
+    };
+    store.dispatch(
+      sessionOpened({ me: aDealer({ role: 'reviewer' }), unsent }),
+    );
+  };
+  async function ask(about) {
+    show(<ReasonDialog draftKey={about} title="Reject?" confirm="Reject" />);
+    await pass(0);
+    return screen.getByLabelText('Reason');
+  }
+  signIn();
+  fireEvent.changeText(await ask('first'), 'The card is cut off');
+  store.dispatch(sessionExpired());
+  screen.unmount();
+
+  signIn();
+  expect(await ask('second')).toHaveDisplayValue('');
+  screen.unmount();
+  expect(await ask('first')).toHaveDisplayValue('The card is cut off');
+  screen.unmount();
+  expect(await ask('first')).toHaveDisplayValue('');
 });
 
 test('a question is declined when the screen that asked it goes away', async () => {

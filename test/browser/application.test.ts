@@ -1,5 +1,6 @@
 import { expect, test } from 'vitest';
 import { limits } from '@chulgo/domain';
+import { valuesIn } from '../support/bidForm';
 import { usePhones } from '../support/browser';
 import { ok, outcome } from '../support/client';
 import { randomName, randomPassword } from '../support/samples';
@@ -104,6 +105,27 @@ test('an application is edited with its photo kept, and the screen follows each 
 
   await decide('reinstate');
   await phone.sees('Dashboard');
+});
+
+test('typed details outlast an ended session, and are gone once they are sent', async () => {
+  const dealer = await server.dealer({ status: 'draft' });
+  const phone = await openPhone({ as: dealer });
+  await phone.fill({ Dealership: '현대 판교지점', Phone: '010 2345' });
+  await ok(dealer.post('/auth/signout'));
+  await phone.restart();
+  await phone.sees(/^Your session has ended/);
+  await phone.fill({ Email: dealer.email, Password: dealer.password });
+  await phone.tap('Sign in');
+  await expect
+    .poll(() => valuesIn(phone, 'Dealership', 'Phone'))
+    .toEqual(['현대 판교지점', '010 2345']);
+
+  await phone.fill({ Phone: '010 2345 6789' });
+  await submitId(phone);
+  await phone.sees('Pending Status', '현대 판교지점');
+  await expect
+    .poll(async () => JSON.stringify(await phone.stored()))
+    .not.toContain('010 2345');
 });
 
 test('a mistyped address is corrected, then confirmed', async () => {
