@@ -110,6 +110,9 @@ export default {
       'The residual value is only {{typed}}. Did you mean {{likely}}?',
     discount: 'The discount is only {{typed}}. Did you mean {{likely}}?',
     reused: '{{typed}} a month was quoted for other conditions.',
+    noCar:
+      '{{typed}} a month comes from a template that names no car. Does it suit this one, at {{price}}?',
+    noResidual: 'The residual value is empty, so the customer will see 0%.',
     changeTo: 'Change to {{likely}}',
     sendAnyway: 'Send anyway',
   },

@@ -111,6 +111,9 @@ export default {
     residualValue: '잔존가치가 {{typed}}이에요. 혹시 {{likely}}인가요?',
     discount: '할인 금액이 {{typed}}이에요. 혹시 {{likely}}인가요?',
     reused: '월 {{typed}}은 다른 조건으로 낸 견적이에요.',
+    noCar:
+      '월 {{typed}}은 차량을 정하지 않은 템플릿의 금액이에요. 차량가 {{price}}에도 맞나요?',
+    noResidual: '잔존가치를 입력하지 않아 고객에게 0%로 보여요.',
     changeTo: '{{likely}}으로 고치기',
     sendAnyway: '그대로 제출',
   },

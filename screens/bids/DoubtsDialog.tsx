@@ -12,7 +12,12 @@ import { Text } from '../../components/Text';
 import { useFormat } from '../../i18n/useFormat';
 import { layout } from '../../styles';
 import { useBidFields } from './bidValues';
-import type { Doubt, DoubtedAmount, DoubtedReuse } from './doubts';
+import {
+  namesNoCar,
+  type Doubt,
+  type DoubtedAmount,
+  type DoubtedReuse,
+} from './doubts';
 
 interface Props {
   doubts: Doubt[];
@@ -28,17 +33,22 @@ export function DoubtsDialog({ doubts, request, onSend, onClose }: Props) {
       title={t('bids.doubt.title')}
       confirm={t('bids.doubt.sendAnyway')}
       cancel={t('common.keepEditing')}
-      destructive={doubts.some(({ field }) => field !== 'reused')}
+      destructive={doubts.some(doubt => 'likely' in doubt)}
       onConfirm={onSend}
       onCancel={onClose}
     >
-      {doubts.map(doubt =>
-        doubt.field === 'reused' ? (
-          <Reuse key={doubt.field} doubt={doubt} request={request} />
-        ) : (
-          <Amount key={doubt.field} doubt={doubt} onCorrected={onClose} />
-        ),
-      )}
+      {doubts.map(doubt => {
+        switch (doubt.field) {
+          case 'reused':
+            return <Reuse key={doubt.field} doubt={doubt} request={request} />;
+          case 'noResidual':
+            return <Text key={doubt.field}>{t('bids.doubt.noResidual')}</Text>;
+          default:
+            return (
+              <Amount key={doubt.field} doubt={doubt} onCorrected={onClose} />
+            );
+        }
+      })}
     </Dialog>
   );
 }
@@ -108,7 +118,14 @@ function Reuse({
 
   return (
     <View style={layout.tight}>
-      <Text>{t('bids.doubt.reused', { typed: won(doubt.typed) })}</Text>
+      <Text>
+        {t(
+          namesNoCar(doubt.quotedFor)
+            ? 'bids.doubt.noCar'
+            : 'bids.doubt.reused',
+          { typed: won(doubt.typed), price: won(request.priceMax) },
+        )}
+      </Text>
       {doubt.changed.map(fact => (
         <Row
           key={fact}

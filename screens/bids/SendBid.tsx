@@ -67,7 +67,7 @@ export function SendBid({ request, closure, title, onSent, onLate }: Props) {
       const unsettled = doubtsAbout(
         bidTermsOf(bid, request),
         request,
-        checked.reused,
+        checked,
       ).filter(doubt => !settled.has(keyOf(doubt)));
       setDoubts(unsettled);
       if (unsettled.length === 0) {

@@ -7,7 +7,7 @@ import {
   type PaymentBasis,
   type QuoteRequest,
 } from '@chulgo/domain';
-import type { BidValues } from './bidValues';
+import type { CheckedBid } from './bidValues';
 
 export interface DoubtedAmount {
   field: 'monthlyPayment' | 'residualValue' | 'discount';
@@ -23,13 +23,17 @@ export interface DoubtedReuse {
   changed: BasisFact[];
 }
 
-export type Doubt = DoubtedAmount | DoubtedReuse;
+export type Doubt = DoubtedAmount | DoubtedReuse | { field: 'noResidual' };
+
+/** True of a template that was typed, not saved from a bid: nothing says which car its payment suits. */
+export const namesNoCar = (quotedFor: Partial<PaymentBasis>) =>
+  quotedFor.priceMax === undefined;
 
 /** What is worth a question before these terms bind the dealer. */
 export function doubtsAbout(
   terms: BidTerms,
   request: QuoteRequest,
-  reused: BidValues['reused'] = null,
+  form?: CheckedBid,
 ): Doubt[] {
   const amount = (field: DoubtedAmount['field'], likely: number | null) =>
     likely === null ? [] : [{ field, typed: terms[field], likely }];
@@ -43,11 +47,21 @@ export function doubtsAbout(
     ),
     ...amount('discount', amountIfManMeant(terms.discount)),
   ];
+  // A zero that was typed is meant.
+  if (
+    form &&
+    request.productType !== 'instalment' &&
+    (form.residualPct ?? form.residualValue) === undefined
+  ) {
+    doubts.push({ field: 'noResidual' });
+  }
+
+  const reused = form?.reused;
   if (reused?.monthlyPayment === terms.monthlyPayment) {
     const { monthlyPayment: typed, quotedFor } = reused;
     const { termMonths } = terms;
     const changed = changedSinceQuoted(quotedFor, request, termMonths);
-    if (changed.length > 0) {
+    if (changed.length > 0 || namesNoCar(quotedFor)) {
       doubts.push({ field: 'reused', typed, quotedFor, termMonths, changed });
     }
   }

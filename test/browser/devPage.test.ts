@@ -73,7 +73,11 @@ test('under npm run dev, a newcomer follows the guide from sign-up to a delivere
   await phone.sees(markup);
   await phone.tap('Bid');
   await phone.tap('Payment calculator');
-  await phone.fill({ 'Yearly rate': '6', Comment: markup });
+  await phone.fill({
+    'Residual value': '50',
+    'Yearly rate': '6',
+    Comment: markup,
+  });
   await phone.tap(/^Use ₩/);
   await phone.tap('Submit bid');
 

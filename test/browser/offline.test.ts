@@ -57,7 +57,7 @@ test('when only the system says offline, there is no banner and bidding works', 
   await phone.restart();
   await phone.tap(/Grandeur/);
   await phone.tap('Bid');
-  await phone.fill({ 'Monthly payment': '1,500,000' });
+  await phone.fill({ 'Monthly payment': '885,000', 'Residual value': '50' });
   await phone.tap('Submit bid');
   await phone.sees('Bid submitted');
   expect(await phone.text('Offline').count()).toBe(0);

@@ -14,6 +14,12 @@ test('a template is created once despite a lost answer, then edited, renamed and
   await phone.sees('No templates yet', /Save as template/);
   await phone.tap('New template');
   await phone.fill({ 'Term (months)': '18' });
+  await expect
+    .poll(async () => JSON.stringify(await phone.stored()))
+    .toContain('template/new');
+  await phone.restart();
+  await phone.tap('Templates');
+  await phone.tap('New template');
   await phone.tap('Save template');
   await phone.sees(errors.field.required, errors.field.term_choice);
 
@@ -111,4 +117,25 @@ test('a payment saved for one request is questioned on another', async () => {
   await phone.tap('Send anyway');
   await phone.sees('Bid submitted');
   expect((await ok(dealer.get('/bids'))).items).toHaveLength(2);
+});
+
+test('a payment that names no car and an empty residual are questioned, but a typed zero is not', async () => {
+  const { dealer, openForm, savedBid } = await setUp();
+  await ok(
+    dealer.post('/templates', { name: 'Typed', monthlyPayment: 1_500_000 }),
+  );
+  const phone = await openForm();
+  await phone.tap('Typed');
+  await phone.tap('Submit bid');
+  await phone.sees(/names no car.*₩50,000,000/, /residual value is empty/);
+  await phone.tap('Keep editing');
+  expect(await savedBid()).toBeNull();
+
+  await phone.fill({ 'Monthly payment': '152만', 'Residual value': '0' });
+  await phone.tap('Submit bid');
+  await phone.sees('Bid submitted');
+  expect(await savedBid()).toMatchObject({
+    monthlyPayment: 1_520_000,
+    residualPct: 0,
+  });
 });
