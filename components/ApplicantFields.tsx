@@ -2,8 +2,8 @@ import { useFormContext } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type * as z from 'zod';
 import type { applicantSchema } from '@chulgo/domain';
+import { DealershipField, PhoneField } from './accountFields';
 import { BrandField } from './BrandField';
-import { inputKinds } from './inputKinds';
 import { TextField } from './TextField';
 
 /** What a reviewer checks against the ID. Sign-up and the application both ask for it, under a `FormProvider`. */
@@ -14,29 +14,21 @@ export function ApplicantFields() {
   return (
     <>
       <TextField
-        {...inputKinds.name}
+        autoCapitalize="words"
+        autoCorrect={false}
+        autoComplete="name"
         control={control}
         name="name"
         label={t('application.name')}
         hint={t('application.nameHint')}
-        enterKeyHint="next"
-        onSubmitEditing={() => setFocus('phone')}
+        onNext={() => setFocus('phone')}
       />
-      <TextField
-        {...inputKinds.phone}
+      <PhoneField
         control={control}
         name="phone"
-        label={t('application.phone')}
-        enterKeyHint="next"
-        onSubmitEditing={() => setFocus('dealership')}
+        onNext={() => setFocus('dealership')}
       />
-      <TextField
-        control={control}
-        name="dealership"
-        label={t('application.dealership')}
-        autoComplete="organization"
-        autoCorrect={false}
-      />
+      <DealershipField control={control} name="dealership" />
       <BrandField
         control={control}
         name="brandAffiliation"

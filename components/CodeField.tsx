@@ -3,7 +3,6 @@ import type { FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Button } from './Button';
 import { toastFailure } from './failures';
-import { inputKinds } from './inputKinds';
 import { TextField, type TextFieldProps } from './TextField';
 import { showToast } from './toast';
 
@@ -28,7 +27,8 @@ export function CodeField<Values extends FieldValues, Output>({
 
   return (
     <TextField
-      {...inputKinds.code}
+      inputMode="numeric"
+      autoComplete="one-time-code"
       {...field}
       label={t('auth.code.label')}
       accessory={

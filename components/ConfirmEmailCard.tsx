@@ -9,14 +9,13 @@ import { useConfirmEmailMutation, useRequestCodeMutation } from '../api/auth';
 import { useAppSelector } from '../store/hooks';
 import { selectMe } from '../store/session';
 import { layout } from '../styles';
+import { EmailField, PasswordField } from './accountFields';
 import { Button } from './Button';
 import { Card } from './Card';
 import { CodeField } from './CodeField';
 import { FormDialog } from './FormDialog';
 import { FormFailure } from './FormFailure';
-import { inputKinds } from './inputKinds';
 import { Text } from './Text';
-import { TextField } from './TextField';
 import { showToast } from './toast';
 import { useSubmit } from './useSubmit';
 
@@ -102,18 +101,8 @@ function CorrectEmailDialog({
       }}
       onClose={onClose}
     >
-      <TextField
-        {...inputKinds.email}
-        control={form.control}
-        name="email"
-        label={t('auth.email')}
-      />
-      <TextField
-        {...inputKinds.password}
-        control={form.control}
-        name="password"
-        label={t('auth.password')}
-      />
+      <EmailField autoComplete="email" control={form.control} name="email" />
+      <PasswordField control={form.control} name="password" />
     </FormDialog>
   );
 }

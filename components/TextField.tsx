@@ -27,6 +27,8 @@ export interface TextFieldProps<Values extends FieldValues, Output>
   hint?: string;
   /** Shows a counter. Typing is never cut off: the schema refuses the excess. */
   limit?: number;
+  /** Makes the keyboard's return key read "next". It should move the focus on. */
+  onNext?(): void;
 }
 
 export function TextField<Values extends FieldValues, Output>({
@@ -39,6 +41,7 @@ export function TextField<Values extends FieldValues, Output>({
   secureTextEntry,
   onChangeText,
   onBlur,
+  onNext,
   ...props
 }: TextFieldProps<Values, Output>) {
   const { t } = useTranslation();
@@ -58,6 +61,8 @@ export function TextField<Values extends FieldValues, Output>({
       <Input
         aria-label={label}
         accessibilityHint={error ?? hint}
+        enterKeyHint={onNext && 'next'}
+        onSubmitEditing={onNext}
         accessory={
           secureTextEntry && (
             <IconButton

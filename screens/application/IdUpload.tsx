@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
+import { LeaveAccountCard } from '../../components/LeaveAccountCard';
 import { showToast } from '../../components/toast';
-import { AccountCard } from './AccountCard';
 import { ApplicationForm } from './ApplicationForm';
 import { useApplicationForm } from './useApplicationForm';
 
@@ -16,7 +16,7 @@ export function IdUpload() {
       action={t('application.upload.action')}
       application={application}
     >
-      <AccountCard />
+      <LeaveAccountCard />
     </ApplicationForm>
   );
 }

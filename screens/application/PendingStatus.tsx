@@ -5,13 +5,13 @@ import { Badge } from '../../components/Badge';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { ConfirmEmailCard } from '../../components/ConfirmEmailCard';
+import { LeaveAccountCard } from '../../components/LeaveAccountCard';
 import { Row } from '../../components/Row';
 import { Screen } from '../../components/Screen';
 import { useFormat } from '../../i18n/useFormat';
 import { useAppSelector } from '../../store/hooks';
 import { selectMe } from '../../store/session';
 import { layout } from '../../styles';
-import { AccountCard } from './AccountCard';
 import { RejectionReason } from './RejectionReason';
 import { ReviewSteps } from './ReviewSteps';
 
@@ -61,7 +61,7 @@ export function PendingStatus() {
           value={format.brand(me.brandAffiliation)}
         />
       </Card>
-      <AccountCard />
+      <LeaveAccountCard />
     </Screen>
   );
 }

@@ -2,13 +2,13 @@ import { useTranslation } from 'react-i18next';
 import { useOperatorQuery } from '../../api/account';
 import { Banner } from '../../components/Banner';
 import { Card } from '../../components/Card';
+import { LeaveAccountCard } from '../../components/LeaveAccountCard';
 import { OperatorContact } from '../../components/OperatorContact';
 import { QueryState } from '../../components/QueryState';
 import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
 import { useAppSelector } from '../../store/hooks';
 import { selectMe } from '../../store/session';
-import { AccountCard } from './AccountCard';
 
 export function SuspensionNotice() {
   const { t } = useTranslation();
@@ -34,7 +34,7 @@ export function SuspensionNotice() {
       ) : (
         <QueryState query={query} cards={1} />
       )}
-      <AccountCard />
+      <LeaveAccountCard />
     </Screen>
   );
 }

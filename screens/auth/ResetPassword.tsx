@@ -11,12 +11,11 @@ import {
   useRequestCodeMutation,
   useResetPasswordMutation,
 } from '../../api/auth';
+import { EmailField, NewPasswordField } from '../../components/accountFields';
 import { Card } from '../../components/Card';
 import { CodeField } from '../../components/CodeField';
-import { inputKinds } from '../../components/inputKinds';
 import { Screen } from '../../components/Screen';
 import { SubmitButton } from '../../components/SubmitButton';
-import { TextField } from '../../components/TextField';
 import { showToast } from '../../components/toast';
 import { useSubmit } from '../../components/useSubmit';
 import { layout } from '../../styles';
@@ -67,11 +66,9 @@ export function ResetPassword({ route }: StaticScreenProps<{ email: string }>) {
       }
     >
       <Card style={layout.form}>
-        <TextField
-          {...inputKinds.username}
+        <EmailField
           control={control}
           name="email"
-          label={t('auth.email')}
           onChangeText={() => setMailedTo(undefined)}
           onSubmitEditing={submit}
         />
@@ -84,12 +81,9 @@ export function ResetPassword({ route }: StaticScreenProps<{ email: string }>) {
               hint={t('auth.code.sent')}
               onResend={() => mailCode(mailedTo)}
             />
-            <TextField
-              {...inputKinds.newPassword}
+            <NewPasswordField
               control={control}
               name="password"
-              label={t('auth.newPassword')}
-              hint={t('auth.passwordHint')}
               onSubmitEditing={submit}
             />
           </>

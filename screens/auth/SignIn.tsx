@@ -4,15 +4,14 @@ import {
 } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
+import { EmailField, PasswordField } from '../../components/accountFields';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { CodeField } from '../../components/CodeField';
-import { inputKinds } from '../../components/inputKinds';
 import { Screen } from '../../components/Screen';
 import { Segmented } from '../../components/Segmented';
 import { SubmitButton } from '../../components/SubmitButton';
-import { TextField } from '../../components/TextField';
 import { useAppSelector } from '../../store/hooks';
 import { selectSessionExpired } from '../../store/session';
 import { layout } from '../../styles';
@@ -68,11 +67,9 @@ export function SignIn({
           value={method}
           onChange={chooseMethod}
         />
-        <TextField
-          {...inputKinds.username}
+        <EmailField
           control={control}
           name="email"
-          label={t('auth.email')}
           enterKeyHint="next"
           onChangeText={forgetCode}
           onSubmitEditing={
@@ -80,11 +77,9 @@ export function SignIn({
           }
         />
         {byPassword && (
-          <TextField
-            {...inputKinds.password}
+          <PasswordField
             control={control}
             name="password"
-            label={t('auth.password')}
             onSubmitEditing={submit}
           />
         )}

@@ -4,15 +4,14 @@ import { Controller, FormProvider, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { signUpInputSchema } from '@chulgo/domain';
 import { useSignUpMutation } from '../../api/auth';
+import { EmailField, NewPasswordField } from '../../components/accountFields';
 import { ApplicantFields } from '../../components/ApplicantFields';
 import { Card } from '../../components/Card';
 import { CheckRow } from '../../components/CheckRow';
 import { Field } from '../../components/Field';
-import { inputKinds } from '../../components/inputKinds';
 import { LinkRow } from '../../components/LinkRow';
 import { Screen } from '../../components/Screen';
 import { SubmitButton } from '../../components/SubmitButton';
-import { TextField } from '../../components/TextField';
 import { useLeaveGuard } from '../../components/useLeaveGuard';
 import { useSubmit } from '../../components/useSubmit';
 import { useFormat } from '../../i18n/useFormat';
@@ -56,22 +55,16 @@ export function SignUp() {
       }
     >
       <Card style={layout.form}>
-        <TextField
-          {...inputKinds.username}
+        <EmailField
           control={control}
           name="email"
-          label={t('auth.email')}
-          enterKeyHint="next"
-          onSubmitEditing={() => form.setFocus('password')}
+          onNext={() => form.setFocus('password')}
         />
-        <TextField
-          {...inputKinds.newPassword}
+        <NewPasswordField
           control={control}
           name="password"
           label={t('auth.password')}
-          hint={t('auth.passwordHint')}
-          enterKeyHint="next"
-          onSubmitEditing={() => form.setFocus('name')}
+          onNext={() => form.setFocus('name')}
         />
         <FormProvider {...form}>
           <ApplicantFields />

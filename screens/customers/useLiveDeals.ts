@@ -1,7 +1,8 @@
-import { useEffect, useMemo } from 'react';
+import { useMemo } from 'react';
 import { agendaOf, kstDate, limits, liveStages } from '@chulgo/domain';
 import { useDealsInfiniteQuery } from '../../api/deals';
 import { itemsOf } from '../../api/pages';
+import { useEveryPage } from '../../api/useEveryPage';
 import { useServerClock } from '../../components/useServerClock';
 import { dealWith, selectQueuedContacts } from '../../store/contacts';
 import { useAppSelector } from '../../store/hooks';
@@ -11,12 +12,8 @@ const live = { stage: [...liveStages], limit: limits.pageMax };
 /** Every live deal, not just a page, so that the agenda needs no server and turns over at KST midnight. */
 export function useLiveDeals() {
   const query = useDealsInfiniteQuery(live);
-  const { data, hasNextPage, isFetching, isError, fetchNextPage } = query;
-  useEffect(() => {
-    if (hasNextPage && !isFetching && !isError) {
-      void fetchNextPage();
-    }
-  }, [data, hasNextPage, isFetching, isError, fetchNextPage]);
+  useEveryPage(query);
+  const { data } = query;
 
   const today = useServerClock(kstDate);
   const contacts = useAppSelector(selectQueuedContacts);

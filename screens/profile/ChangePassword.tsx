@@ -4,10 +4,12 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { passwordInputSchema } from '@chulgo/domain';
 import { useChangePasswordMutation } from '../../api/account';
-import { inputKinds } from '../../components/inputKinds';
+import {
+  NewPasswordField,
+  PasswordField,
+} from '../../components/accountFields';
 import { Screen } from '../../components/Screen';
 import { SubmitButton } from '../../components/SubmitButton';
-import { TextField } from '../../components/TextField';
 import { showToast } from '../../components/toast';
 import { useLeaveGuard } from '../../components/useLeaveGuard';
 import { useSubmit } from '../../components/useSubmit';
@@ -36,20 +38,15 @@ export function ChangePassword() {
       }
     >
       <View style={layout.form}>
-        <TextField
-          {...inputKinds.password}
+        <PasswordField
           control={form.control}
           name="currentPassword"
           label={t('profile.password.current')}
-          enterKeyHint="next"
-          onSubmitEditing={() => form.setFocus('password')}
+          onNext={() => form.setFocus('password')}
         />
-        <TextField
-          {...inputKinds.newPassword}
+        <NewPasswordField
           control={form.control}
           name="password"
-          label={t('auth.newPassword')}
-          hint={t('auth.passwordHint')}
           enterKeyHint="done"
           onSubmitEditing={submit}
         />

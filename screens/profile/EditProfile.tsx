@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { limits, type Me } from '@chulgo/domain';
 import { useUpdateProfileMutation } from '../../api/account';
+import { DealershipField, PhoneField } from '../../components/accountFields';
 import { BrandChips } from '../../components/BrandChips';
 import { Field } from '../../components/Field';
-import { inputKinds } from '../../components/inputKinds';
 import { Screen } from '../../components/Screen';
 import { SubmitButton } from '../../components/SubmitButton';
 import { TextField } from '../../components/TextField';
@@ -76,20 +76,14 @@ function ProfileForm({ me }: { me: Me }) {
           hint={t('profile.introHint')}
           limit={limits.intro}
         />
-        <TextField
+        <DealershipField
           control={control}
           name="dealership"
-          label={t('application.dealership')}
-          autoComplete="organization"
-          autoCorrect={false}
-          enterKeyHint="next"
-          onSubmitEditing={() => form.setFocus('phone')}
+          onNext={() => form.setFocus('phone')}
         />
-        <TextField
-          {...inputKinds.phone}
+        <PhoneField
           control={control}
           name="phone"
-          label={t('application.phone')}
           hint={t('profile.phoneHint')}
         />
       </View>

@@ -5,7 +5,7 @@ import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { ConfirmEmailCard } from '../../components/ConfirmEmailCard';
-import { LeaveAccountRows } from '../../components/LeaveAccountRows';
+import { LeaveAccountCard } from '../../components/LeaveAccountCard';
 import { Screen } from '../../components/Screen';
 import { useOtherApp } from '../../components/useOtherApp';
 import { useAppSelector } from '../../store/hooks';
@@ -71,9 +71,7 @@ export function Profile() {
       <NotificationsCard me={me} />
       <LanguageCard />
       <SecurityCard />
-      <Card style={layout.menu}>
-        <LeaveAccountRows />
-      </Card>
+      <LeaveAccountCard />
     </Screen>
   ) : null;
 }

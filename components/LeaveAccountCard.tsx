@@ -6,21 +6,22 @@ import { deleteAccountInputSchema } from '@chulgo/domain';
 import { useDeleteAccountMutation } from '../api/account';
 import { useAppSelector } from '../store/hooks';
 import { selectHasUnsent } from '../store/signOut';
+import { layout } from '../styles';
+import { PasswordField } from './accountFields';
 import { Banner } from './Banner';
+import { Card } from './Card';
 import { FormDialog } from './FormDialog';
-import { inputKinds } from './inputKinds';
 import { LinkRow } from './LinkRow';
-import { TextField } from './TextField';
 import { showToast } from './toast';
 import { useSignOut } from './useSignOut';
 
-/** Sign out and Delete account, as two rows for a card. */
-export function LeaveAccountRows() {
+/** Sign out and Delete account. */
+export function LeaveAccountCard() {
   const { t } = useTranslation();
   const signOut = useSignOut();
   const [deleting, setDeleting] = useState(false);
   return (
-    <>
+    <Card style={layout.menu}>
       <LinkRow
         icon="log-out-outline"
         label={t('auth.signOut.action')}
@@ -33,7 +34,7 @@ export function LeaveAccountRows() {
         onPress={() => setDeleting(true)}
       />
       {deleting && <DeleteAccountDialog onClose={() => setDeleting(false)} />}
-    </>
+    </Card>
   );
 }
 
@@ -62,12 +63,7 @@ function DeleteAccountDialog({ onClose }: { onClose(): void }) {
       {hasUnsent && (
         <Banner tone="warning" message={t('auth.signOut.unsent')} />
       )}
-      <TextField
-        {...inputKinds.password}
-        control={form.control}
-        name="password"
-        label={t('auth.password')}
-      />
+      <PasswordField control={form.control} name="password" />
     </FormDialog>
   );
 }
