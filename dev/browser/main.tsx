@@ -2,11 +2,13 @@ import { createRoot } from 'react-dom/client';
 import { TextInput } from 'react-native';
 import App from '../../App';
 import type { Device } from '../../device';
+import { acceptChartProps } from './chartProps';
 import { connectivity } from './connectivity';
 import { controls, setControls } from './controls';
 import { DatePicker } from './DatePicker';
 import { files } from './files';
 import { registerFonts } from './fonts';
+import { reportFontScale } from './fontScale';
 import { apiUrl } from './identity';
 import { otherApps } from './otherApps';
 import { photos } from './photos';
@@ -35,6 +37,8 @@ const device: Device = {
 
 window.phone = remote;
 registerFonts();
+acceptChartProps();
+reportFontScale();
 // The network forgets this phone's controls when the dev server restarts.
 await setControls({});
 

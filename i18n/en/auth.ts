@@ -39,7 +39,7 @@ export default {
   confirm: {
     title: 'Confirm your email',
     detail:
-      'We mailed a code to {{email}}. Enter it so that you can get results by mail and reset your password.',
+      'Enter the code that we mailed to {{email}} so that you can get results by mail and reset your password.',
     action: 'Confirm',
     done: 'Email confirmed',
   },

@@ -18,6 +18,9 @@ interface Props {
 
 const largestTextForTwoColumns = 1.3;
 
+/** A large sum in large text shrinks, rather than break between its digits. */
+const unbroken = { numberOfLines: 1, adjustsFontSizeToFit: true };
+
 export function MetricCard({ name, metrics, onPress }: Props) {
   const { t } = useTranslation();
   const format = useFormat();
@@ -46,7 +49,7 @@ export function MetricCard({ name, metrics, onPress }: Props) {
         </Text>
         <Icon name="information-circle-outline" size={16} color="muted" />
       </View>
-      <Text variant="hero" color="primary">
+      <Text variant="hero" color="primary" {...(allTime && unbroken)}>
         {figure}
       </Text>
       <ChangeLine {...change} />

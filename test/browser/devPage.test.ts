@@ -32,6 +32,15 @@ test('under npm run dev, a newcomer follows the guide from sign-up to a delivere
   });
   const errors = [];
   page.on('pageerror', error => errors.push(error));
+  // Only a development build has React's warnings. The browser logs each failed call here too.
+  page.on('console', entry => {
+    if (
+      entry.type() === 'error' &&
+      !entry.text().startsWith('Failed to load resource')
+    ) {
+      errors.push(entry.text());
+    }
+  });
   // The first visit waits for Vite to bundle the libraries.
   page.setDefaultTimeout(90_000);
   await page.goto(address);
@@ -108,6 +117,13 @@ test('under npm run dev, a newcomer follows the guide from sign-up to a delivere
   await phone.seesPicture('Delivery photo 1');
   await phone.tap('Complete');
   await page.getByText('Delivered', { exact: true }).waitFor();
+
+  await phone.tap('Dashboard');
+  await phone.page
+    .getByTestId('trend')
+    .locator('path')
+    .first()
+    .waitFor({ state: 'attached' });
 
   await phone.tap(/^Profile/);
   await controls.getByText('Settings').click();
