@@ -76,7 +76,7 @@ export function Screen({
               ref={scrollRef}
               tabIndex={0}
               refreshControl={refreshControl}
-              contentContainerStyle={layout.page}
+              contentContainerStyle={[layout.page, !subtitle && styles.noLine]}
               onScroll={({ nativeEvent }) =>
                 setScrolled(nativeEvent.contentOffset.y > 0)
               }
@@ -100,6 +100,7 @@ const useStyles = makeStyles(({ colors }) => ({
   edge: { height: 1 },
   edgeShown: { backgroundColor: colors.divider },
   line: { marginBottom: spacing.xs },
+  noLine: { paddingTop: spacing.sm },
   toolbar: { gap: spacing.sm, paddingBottom: spacing.md },
   footer: {
     gap: spacing.sm,

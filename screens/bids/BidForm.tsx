@@ -79,7 +79,7 @@ function Form({ request, gone }: { request: RequestDetail; gone: boolean }) {
       [
         t(`labels.downPaymentKind.${downPaymentKindOf(request)}`),
         format.compactWon(request.downPayment),
-      ].join(' '),
+      ].join('\u00A0'),
     request.annualMileageKm && format.km(request.annualMileageKm),
   ];
 

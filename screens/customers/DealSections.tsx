@@ -23,6 +23,7 @@ export function DealSections({ query, sections, empty, footer }: Props) {
   return (
     <SectionList
       {...listWindow}
+      tabIndex={0}
       sections={sections.filter(section => section.data.length > 0)}
       keyExtractor={({ deal }) => deal.id}
       renderItem={({ item }) => <DealCard {...item} />}

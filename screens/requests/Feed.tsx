@@ -76,6 +76,7 @@ const Cards = memo(({ rows, list }: CardsProps) => {
     <FlatList
       ref={list}
       testID="feed"
+      tabIndex={0}
       data={rows}
       renderItem={renderRow}
       {...listWindow}
