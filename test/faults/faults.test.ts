@@ -89,7 +89,7 @@ test('under faults, nothing is lost, late or leaked, and the servers recover by 
 test.each([
   {
     guard: 'row lock',
-    edit: [/PERFORM pg_advisory_xact_lock_shared[^;]+FOR KEY SHARE;/, ''],
+    edit: [/applied := pg_advisory_xact_lock_shared[^;]+;| FOR KEY SHARE/g, ''],
     rule: 'no bid changed once its request was decided',
   },
   {

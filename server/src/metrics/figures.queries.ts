@@ -5,6 +5,7 @@ import {
   lt,
   not,
   notInArray,
+  or,
   sql,
   type SQLWrapper,
 } from 'drizzle-orm';
@@ -75,23 +76,34 @@ export const countBids = prepared(db => {
     .where(isCountedBid);
 });
 
+const isContracted = notInArray(deals.stage, ['consultation', 'cancelled']);
+
+const paymentsWhere = (condition?: SQLWrapper) =>
+  sql`coalesce(sum(${bids.monthlyPayment}) filter (where ${condition}), 0)`.mapWith(
+    Number,
+  );
+
 export const countDeals = prepared(db => {
   const isWon = within(deals.createdAt);
-  const isContracted = notInArray(deals.stage, ['consultation', 'cancelled']);
-  const paymentsWhere = (condition?: SQLWrapper) =>
-    sql`coalesce(sum(${bids.monthlyPayment}) filter (where ${condition}), 0)`.mapWith(
-      Number,
-    );
+  const isDelivered = and(
+    eq(deals.stage, 'delivered'),
+    within(deals.stageChangedAt),
+  );
   return db
     .select({
       selected: countWhere(isWon),
-      delivered: countWhere(
-        and(eq(deals.stage, 'delivered'), within(deals.stageChangedAt)),
-      ),
+      delivered: countWhere(isDelivered),
       expectedRevenue: paymentsWhere(and(isWon, isContracted)),
-      expectedRevenueAllTime: paymentsWhere(isContracted),
     })
     .from(deals)
     .innerJoin(bids, eq(bids.id, deals.bidId))
-    .where(isMyDeal);
+    .where(and(isMyDeal, or(isWon, isDelivered)));
 });
+
+export const sumRevenueAllTime = prepared(db =>
+  db
+    .select({ expectedRevenueAllTime: paymentsWhere(isContracted) })
+    .from(deals)
+    .innerJoin(bids, eq(bids.id, deals.bidId))
+    .where(isMyDeal),
+);

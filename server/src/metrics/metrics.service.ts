@@ -21,7 +21,12 @@ import {
   countConversions,
   countWinsByPoint,
 } from './breakdown.queries';
-import { countBids, countDeals, countRequests } from './figures.queries';
+import {
+  countBids,
+  countDeals,
+  countRequests,
+  sumRevenueAllTime,
+} from './figures.queries';
 import { toInstant, valuesOf } from './stretch';
 
 @Injectable()
@@ -45,9 +50,10 @@ export class MetricsService {
         .where(eq(accounts.id, callerId)),
     );
     const stretches = stretchesOf(period, now);
-    const [current, previous, trend, conversions] = await Promise.all([
+    const [current, previous, allTime, trend, conversions] = await Promise.all([
       this.figures(tx, stretches.current, dealer),
       this.figures(tx, stretches.previous, dealer),
+      sumRevenueAllTime(tx).then(only),
       this.trend(
         tx,
         stretches.current,
@@ -58,6 +64,7 @@ export class MetricsService {
     return {
       period,
       ...current,
+      ...allTime,
       previous,
       trendStep: trendSteps[period],
       trend,

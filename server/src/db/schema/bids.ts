@@ -55,7 +55,14 @@ export const bids = pgTable(
     } in ('submitted', 'withdrawn')`;
     return [
       unique('bids_one_per_dealer').on(table.requestId, table.dealerId),
-      index().on(table.dealerId, table.submittedAt, table.id),
+      // The last two columns let a dashboard count without visiting the table.
+      index('bids_by_dealer').on(
+        table.dealerId,
+        table.submittedAt,
+        table.id,
+        table.requestId,
+        table.status,
+      ),
       allow('dealer', 'select', isApprovedCaller(table.dealerId)),
       allow('dealer', 'insert', admitted),
       allow('dealer', 'update', admitted),

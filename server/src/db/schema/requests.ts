@@ -58,6 +58,13 @@ export const requests = pgTable(
       .on(table.deadline)
       .where(sql`status = 'closed'`),
     index().on(table.brand, table.createdAt),
+    // All that a dashboard asks about a bid's request, in a fifth of the table's pages.
+    index('requests_for_metrics').on(
+      table.id,
+      table.createdAt,
+      table.productType,
+      table.brand,
+    ),
     allow('dealer', 'select', callerIsApproved),
     allow('reviewer', 'select', sql`${table.status} = 'selected'`),
     allow('partner', 'all', isCaller(table.partnerId)),
