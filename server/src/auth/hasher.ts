@@ -1,18 +1,17 @@
-import { availableParallelism } from 'node:os';
 import { Injectable } from '@nestjs/common';
 import { hash, verify } from '@node-rs/argon2';
 import pLimit from 'p-limit';
 import { invalid, Refusal } from '../http/refusal';
+import { spareCores } from '../spareCores';
 import { isCommonPassword } from './commonPasswords';
 
 // Argon2id is the library's default algorithm.
 export const hashCost = { memoryCost: 19 * 1024, timeCost: 2, parallelism: 1 };
 const maxWaiting = 200;
 
-/** Hashes a few passwords at a time, so that a burst of sign-ins leaves cores and threads for bids. */
 @Injectable()
 export class Hasher {
-  private readonly limit = pLimit(availableParallelism() > 4 ? 2 : 1);
+  private readonly limit = pLimit(spareCores);
 
   async hashNew(password: string): Promise<string> {
     if (isCommonPassword(password)) {

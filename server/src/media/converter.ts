@@ -6,6 +6,7 @@ import PQueue from 'p-queue';
 import type { Metadata } from 'sharp';
 import { limits } from '@chulgo/domain';
 import { Refusal } from '../http/refusal';
+import { spareCores } from '../spareCores';
 import { convert, inspect, type Photo } from './convert';
 import { shrinkApart } from './shrinkApart';
 import type { Upload } from './upload';
@@ -30,12 +31,12 @@ function isHeavy({ format, isProgressive, width, height }: Metadata): boolean {
 }
 
 /**
- * Converts a few photos at a time. A heavy one can take seconds and hundreds
+ * Converts photos in turn. A heavy one can take seconds and hundreds
  * of megabytes, so those go one by one, and hold up only each other.
  */
 @Injectable()
 export class Converter {
-  private readonly light = new PQueue({ concurrency: 2 });
+  private readonly light = new PQueue({ concurrency: spareCores });
   private readonly heavy = new PQueue({ concurrency: 1 });
 
   get waiting(): number {
