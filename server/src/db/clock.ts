@@ -1,4 +1,6 @@
 import { sql } from 'drizzle-orm';
+import { periodStart, type Period } from '@chulgo/domain';
+import { prepared } from './prepared';
 import { requests } from './schema';
 import { only } from './select';
 import type { Transaction } from './transaction';
@@ -9,6 +11,18 @@ import type { Transaction } from './transaction';
  */
 export const now = sql`statement_timestamp()`.mapWith(requests.createdAt);
 
+const selectClock = prepared(db =>
+  db.select({ now }).from(sql`(select) as clock`),
+);
+
 export async function readClock(tx: Transaction): Promise<string> {
-  return only(await tx.select({ now }).from(sql`(select) as clock`)).now;
+  return only(await selectClock(tx)).now;
+}
+
+export async function startOf(
+  tx: Transaction,
+  period: Period,
+): Promise<string> {
+  const start = periodStart(period, Date.parse(await readClock(tx)));
+  return new Date(start).toISOString();
 }

@@ -1,6 +1,11 @@
 import { asc, desc, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import * as z from 'zod';
-import { idSchema, instantSchema, type Page } from '@chulgo/domain';
+import {
+  idSchema,
+  instantSchema,
+  type Page,
+  type PageQuery,
+} from '@chulgo/domain';
 import { invalid } from '../http/refusal';
 
 const positionSchema = z.tuple([instantSchema.endsWith('Z'), idSchema]);
@@ -9,16 +14,35 @@ function cursorAt(at: string | null, id: string): string {
   return Buffer.from(`${at} ${id}`).toString('base64url');
 }
 
-export function readCursor(cursor: string): { at: string; id: string } {
+/** Where a page starts. Each part is a value or its placeholder, and the first page has neither. */
+interface Position {
+  afterAt?: unknown;
+  afterId?: unknown;
+}
+
+export function positionOf(cursor?: string) {
+  if (!cursor) {
+    return { afterAt: undefined, afterId: undefined };
+  }
   const position = positionSchema.safeParse(
     Buffer.from(cursor, 'base64url').toString().split(' '),
   );
   if (!position.success) {
     throw invalid({ cursor: 'invalid' });
   }
-  const [at, id] = position.data;
-  return { at, id };
+  const [afterAt, afterId] = position.data;
+  return { afterAt, afterId };
 }
+
+export const rowsToRead = sql.placeholder('rowsToRead');
+
+/** What a prepared list takes, besides its filters. */
+export const pageValuesOf = ({ cursor, limit }: PageQuery) => ({
+  ...positionOf(cursor),
+  rowsToRead: limit + 1,
+});
+
+export type PageValueName = keyof ReturnType<typeof pageValuesOf>;
 
 /** Orders a list by an instant and an id, so that a page costs the same at any depth. */
 export function keyset(
@@ -33,8 +57,8 @@ export function keyset(
   return {
     order: [instant, id].map(direction === 'asc' ? asc : desc),
     beyond,
-    after: (cursor?: string) =>
-      cursor ? beyond(readCursor(cursor)) : undefined,
+    after: ({ afterAt, afterId }: Position) =>
+      afterAt ? beyond({ at: afterAt, id: afterId }) : undefined,
   };
 }
 

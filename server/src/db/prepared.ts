@@ -37,18 +37,27 @@ export function prepared<Result>(
 /** A placeholder for each value that is not `undefined`. */
 export type Given<Name extends string> = Partial<Record<Name, Placeholder>>;
 
+export function givenOf<Name extends string>(values: Record<Name, unknown>) {
+  const given: Given<Name> = {};
+  for (const name in values) {
+    if (values[name] !== undefined) {
+      given[name] = sql.placeholder(name);
+    }
+  }
+  return given;
+}
+
+/** An empty list is a filter that is not in use. */
+export const unlessEmpty = (list?: string[]) =>
+  list?.length ? list : undefined;
+
 /** For a query with optional parts: prepares one statement for each set of values that is given. */
 export function preparedByShape<Name extends string, Result>(
   build: (db: Transaction, given: Given<Name>) => Preparable<Result>,
 ) {
   const statements = new Map<string, ReturnType<typeof prepared<Result>>>();
   return (tx: Transaction, values: Record<Name, unknown>): Promise<Result> => {
-    const given: Given<Name> = {};
-    for (const name in values) {
-      if (values[name] !== undefined) {
-        given[name] = sql.placeholder(name);
-      }
-    }
+    const given = givenOf(values);
     const shape = Object.keys(given).join();
     const run = statements.get(shape) ?? prepared(db => build(db, given));
     statements.set(shape, run);

@@ -1,5 +1,5 @@
 import { Injectable } from '@nestjs/common';
-import { and, eq, isNull, not } from 'drizzle-orm';
+import { and, count, eq, isNull, not } from 'drizzle-orm';
 import {
   notificationSchema,
   type Inbox,
@@ -9,9 +9,16 @@ import {
 import type { Caller } from '../db/caller';
 import { now } from '../db/clock';
 import { Database } from '../db/database';
-import { keyset, toPage } from '../db/paging';
+import {
+  keyset,
+  pageValuesOf,
+  rowsToRead,
+  toPage,
+  type PageValueName,
+} from '../db/paging';
+import { prepared, preparedByShape, type Given } from '../db/prepared';
 import { callerId, notifications } from '../db/schema';
-import { columnsIn } from '../db/select';
+import { columnsIn, only } from '../db/select';
 import { found } from '../http/refusal';
 
 const isMine = eq(notifications.accountId, callerId);
@@ -19,21 +26,32 @@ const isUnread = and(isMine, isNull(notifications.readAt));
 const newestFirst = keyset(notifications.createdAt, notifications.id, 'desc');
 const oldestFirst = keyset(notifications.createdAt, notifications.id, 'asc');
 
+const selectPage = preparedByShape((db, given: Given<PageValueName>) =>
+  db
+    .select(columnsIn(notifications, notificationSchema))
+    .from(notifications)
+    .where(and(isMine, newestFirst.after(given)))
+    .orderBy(...newestFirst.order)
+    .limit(rowsToRead),
+);
+
+const countUnread = prepared(db =>
+  db.select({ unreadCount: count() }).from(notifications).where(isUnread),
+);
+
 @Injectable()
 export class InboxService {
   constructor(private readonly db: Database) {}
 
-  async list(caller: Caller, { cursor, limit }: PageQuery): Promise<Inbox> {
-    const [rows, unreadCount] = await this.db.batch(caller, tx => [
-      tx
-        .select(columnsIn(notifications, notificationSchema))
-        .from(notifications)
-        .where(and(isMine, newestFirst.after(cursor)))
-        .orderBy(...newestFirst.order)
-        .limit(limit + 1),
-      tx.$count(notifications, isUnread),
+  async list(caller: Caller, query: PageQuery): Promise<Inbox> {
+    const [rows, unread] = await this.db.batch(caller, tx => [
+      selectPage(tx, pageValuesOf(query)),
+      countUnread(tx),
     ]);
-    return { ...toPage(rows, limit, row => row.createdAt), unreadCount };
+    return {
+      ...toPage(rows, query.limit, row => row.createdAt),
+      ...only(unread),
+    };
   }
 
   markRead(caller: Caller, { upToId }: ReadInput): Promise<void> {

@@ -16,7 +16,7 @@ import type { Caller } from '../db/caller';
 import { readClock } from '../db/clock';
 import { Database } from '../db/database';
 import { takeTurn } from '../db/locks';
-import { keyset, toPage } from '../db/paging';
+import { keyset, positionOf, toPage } from '../db/paging';
 import { accounts, bids, callerId, deals, requests } from '../db/schema';
 import { columnsIn, mediaPathOf, only } from '../db/select';
 import type { Transaction } from '../db/transaction';
@@ -117,7 +117,7 @@ export class PartnerRequestsService {
           and(
             eq(bids.requestId, id),
             ne(bids.status, 'withdrawn'),
-            oldestFirst.after(cursor),
+            oldestFirst.after(positionOf(cursor)),
           ),
         )
         .orderBy(...oldestFirst.order)

@@ -6,21 +6,17 @@ import {
   type BidStatus,
   type FeedQuery,
 } from '@chulgo/domain';
-import { keyset, readCursor } from '../db/paging';
+import { keyset, pageValuesOf } from '../db/paging';
+import { unlessEmpty } from '../db/prepared';
 import { bids, requests } from '../db/schema';
 import { isMyBidOnRequest, isOpen, isStoredAsOpen } from './requestView';
-
-const unlessEmpty = (list?: string[]) => (list?.length ? list : undefined);
 
 const containing = (word: string) => `%${word.replace(/[\\%_]/g, '\\$&')}%`;
 
 /** The values that the feed's SQL takes. A filter that is not in use is `undefined`. */
 export function feedValuesOf(query: FeedQuery) {
-  const after = query.cursor ? readCursor(query.cursor) : undefined;
   return {
     closingFirst: query.sort === 'closing' || undefined,
-    afterAt: after?.at,
-    afterId: after?.id,
     productTypes: unlessEmpty(query.productType),
     brands: unlessEmpty(query.brand),
     minPrice: query.minPrice,
@@ -28,7 +24,7 @@ export function feedValuesOf(query: FeedQuery) {
     regions: unlessEmpty(query.region?.map(regionKey)),
     patterns: unlessEmpty(searchWords(query.q ?? '').map(containing)),
     unbid: query.unbid || undefined,
-    rowsToRead: query.limit + 1,
+    ...pageValuesOf(query),
   };
 }
 
@@ -57,7 +53,7 @@ export function feedClauses(given: Partial<Record<FeedValueName, SQLWrapper>>) {
   );
   const where = and(
     isStoredAsOpen,
-    given.afterAt && sorted.beyond({ at: given.afterAt, id: given.afterId }),
+    sorted.after(given),
     // Hidden from the planner, which would guess that few rows pass and sort them all.
     // This way it walks the index in order, and stops when the page is full.
     sql`coalesce(${filters}, false)`,

@@ -1,9 +1,8 @@
 import { Injectable } from '@nestjs/common';
-import { sql } from 'drizzle-orm';
 import type { FeedQuery } from '@chulgo/domain';
 import type { Caller } from '../db/caller';
 import { Database } from '../db/database';
-import { toPage } from '../db/paging';
+import { rowsToRead, toPage } from '../db/paging';
 import { preparedByShape, type Given } from '../db/prepared';
 import { requests } from '../db/schema';
 import {
@@ -22,7 +21,7 @@ const selectPage = preparedByShape((db, given: Given<FeedValueName>) => {
     .from(requests)
     .where(where)
     .orderBy(...order)
-    .limit(sql.placeholder('rowsToRead'));
+    .limit(rowsToRead);
 });
 
 @Injectable()

@@ -13,7 +13,7 @@ import {
 import { dealerColumns } from '../accounts/accountView';
 import type { Caller } from '../db/caller';
 import { Database } from '../db/database';
-import { keyset, toPage } from '../db/paging';
+import { keyset, positionOf, toPage } from '../db/paging';
 import { accounts, folded } from '../db/schema';
 import { isAnyOf } from '../db/select';
 import { found } from '../http/refusal';
@@ -51,7 +51,9 @@ export class DeskService {
       tx
         .select(dealerColumns)
         .from(accounts)
-        .where(and(isDealer, isPending, longestWaiting.after(cursor)))
+        .where(
+          and(isDealer, isPending, longestWaiting.after(positionOf(cursor))),
+        )
         .orderBy(...longestWaiting.order)
         .limit(limit + 1),
     ]);
@@ -72,7 +74,7 @@ export class DeskService {
             isDealer,
             status?.length ? isAnyOf(accounts.status, status) : undefined,
             q ? mentions(q) : undefined,
-            newestFirst.after(cursor),
+            newestFirst.after(positionOf(cursor)),
           ),
         )
         .orderBy(...newestFirst.order)

@@ -5,7 +5,7 @@ import {
   type Page,
   type PageQuery,
 } from '@chulgo/domain';
-import { keyset, toPage } from '../db/paging';
+import { keyset, positionOf, toPage } from '../db/paging';
 import { accountEvents, deals, requests } from '../db/schema';
 import { columnsIn } from '../db/select';
 import type { Transaction } from '../db/transaction';
@@ -48,14 +48,25 @@ export async function readHistory(
       })
       .from(deals)
       .innerJoin(requests, itsRequest)
-      .where(and(isTheirs, eq(deals.stage, stage), byEnding.after(cursor)))
+      .where(
+        and(
+          isTheirs,
+          eq(deals.stage, stage),
+          byEnding.after(positionOf(cursor)),
+        ),
+      )
       .orderBy(...byEnding.order)
       .limit(limit + 1);
   const kinds = await Promise.all([
     tx
       .select(columnsIn(accountEvents, historyEntrySchema))
       .from(accountEvents)
-      .where(and(eq(accountEvents.accountId, dealerId), byEvent.after(cursor)))
+      .where(
+        and(
+          eq(accountEvents.accountId, dealerId),
+          byEvent.after(positionOf(cursor)),
+        ),
+      )
       .orderBy(...byEvent.order)
       .limit(limit + 1),
     tx
@@ -67,7 +78,7 @@ export async function readHistory(
       })
       .from(deals)
       .innerJoin(requests, itsRequest)
-      .where(and(isTheirs, byWin.after(cursor)))
+      .where(and(isTheirs, byWin.after(positionOf(cursor))))
       .orderBy(...byWin.order)
       .limit(limit + 1),
     endings('delivered'),

@@ -14,7 +14,7 @@ import type { Caller } from '../db/caller';
 import { now } from '../db/clock';
 import { Database } from '../db/database';
 import { takeTurn } from '../db/locks';
-import { keyset, toPage } from '../db/paging';
+import { keyset, positionOf, toPage } from '../db/paging';
 import { callerId, templates } from '../db/schema';
 import { columnsIn } from '../db/select';
 import { found, Refusal } from '../http/refusal';
@@ -36,7 +36,7 @@ export class TemplatesService {
       tx
         .select(columns)
         .from(templates)
-        .where(and(isMine, latestFirst.after(cursor)))
+        .where(and(isMine, latestFirst.after(positionOf(cursor))))
         .orderBy(...latestFirst.order)
         .limit(limit + 1),
     ]);
