@@ -2,7 +2,7 @@ const shared = {
   preset: 'react-native',
   setupFiles: ['react-native-gesture-handler/jestSetup'],
   transformIgnorePatterns: [
-    'node_modules/(?!(@?react-native|@react-navigation|@rneui|@gorhom|@dr.pogodin|@reduxjs|@standard-schema|react-redux|immer|uuid))',
+    'node_modules/(?!(@?react-native|@react-navigation|@rneui|@gorhom|@dr.pogodin|@reduxjs|@standard-schema|react-redux|immer|uuid|d3-color))',
   ],
 };
 

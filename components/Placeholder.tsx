@@ -1,28 +1,25 @@
 import { useTheme } from '@rneui/themed';
 import { PureComponent } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import ShimmerPlaceholder from 'react-native-shimmer-placeholder';
 import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
 import { layout } from '../styles';
 import { radius } from '../theme';
 import { Card } from './Card';
+import { makeStyles } from './makeStyles';
 
 // The shimmer library's types ask for a class.
 class Gleam extends PureComponent<{ colors: string[] }> {
   render() {
-    const { colors } = this.props;
+    const [, light] = this.props.colors;
     return (
       <Svg width="100%" height="100%">
         <Defs>
           <LinearGradient id="gleam">
-            {colors.map((color, index) => (
-              <Stop
-                key={index}
-                offset={index / (colors.length - 1)}
-                stopColor={color}
-              />
-            ))}
+            <Stop offset={0} stopColor={light} stopOpacity={0} />
+            <Stop offset={0.5} stopColor={light} stopOpacity={0.6} />
+            <Stop offset={1} stopColor={light} stopOpacity={0} />
           </LinearGradient>
         </Defs>
         <Rect width="100%" height="100%" fill="url(#gleam)" />
@@ -31,23 +28,12 @@ class Gleam extends PureComponent<{ colors: string[] }> {
   }
 }
 
-function Line({ width, height }: { width: number; height: number }) {
-  const { colors } = useTheme().theme;
-  return (
-    <ShimmerPlaceholder
-      LinearGradient={Gleam}
-      width={width}
-      height={height}
-      isInteraction={false}
-      shimmerColors={[colors.field, colors.divider, colors.field]}
-      style={styles.line}
-    />
-  );
-}
-
-/** Shimmering cards that stand where content is about to be. */
+/** Shimmering cards that stand where content is about to be. One gleam crosses them all, since each is an animation to run. */
 export function Placeholder({ cards = 4 }: { cards?: number }) {
   const { t } = useTranslation();
+  const { colors } = useTheme().theme;
+  const { width } = useWindowDimensions();
+  const styles = useStyles();
   return (
     <View
       accessible
@@ -57,13 +43,26 @@ export function Placeholder({ cards = 4 }: { cards?: number }) {
     >
       {Array.from({ length: cards }, (_, index) => (
         <Card key={index} style={layout.stack}>
-          <Line width={72} height={14} />
-          <Line width={220} height={20} />
-          <Line width={150} height={14} />
+          <View style={[styles.line, styles.label]} />
+          <View style={[styles.line, styles.title]} />
+          <View style={[styles.line, styles.detail]} />
         </Card>
       ))}
+      <ShimmerPlaceholder
+        LinearGradient={Gleam}
+        width={width}
+        isInteraction={false}
+        shimmerColors={['transparent', colors.surface]}
+        style={[StyleSheet.absoluteFill, styles.gleam]}
+      />
     </View>
   );
 }
 
-const styles = StyleSheet.create({ line: { borderRadius: radius.field } });
+const useStyles = makeStyles(({ colors }) => ({
+  line: { borderRadius: radius.field, backgroundColor: colors.field },
+  label: { width: 72, height: 14 },
+  title: { width: 220, height: 20 },
+  detail: { width: 150, height: 14 },
+  gleam: { width: '100%', height: '100%' },
+}));

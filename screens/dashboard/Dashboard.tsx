@@ -1,7 +1,7 @@
 import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useDeferredValue, useState } from 'react';
+import { memo, useCallback, useDeferredValue, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { periods, type Period } from '@chulgo/domain';
+import { periods, type Metrics, type Period } from '@chulgo/domain';
 import { useMetricsQuery } from '../../api/metrics';
 import { QueryState } from '../../components/QueryState';
 import { Screen } from '../../components/Screen';
@@ -10,6 +10,15 @@ import { Breakdowns } from './Breakdowns';
 import { Funnel } from './Funnel';
 import { MetricCards } from './MetricCards';
 import { Trend } from './Trend';
+
+const Report = memo(({ metrics }: { metrics: Metrics }) => (
+  <>
+    <MetricCards metrics={metrics} />
+    <Trend metrics={metrics} />
+    <Funnel metrics={metrics} />
+    {metrics.bids > 0 && <Breakdowns metrics={metrics} />}
+  </>
+));
 
 export function Dashboard() {
   const { t } = useTranslation();
@@ -39,16 +48,7 @@ export function Dashboard() {
         />
       }
     >
-      {metrics ? (
-        <>
-          <MetricCards metrics={metrics} />
-          <Trend metrics={metrics} />
-          <Funnel metrics={metrics} />
-          {metrics.bids > 0 && <Breakdowns metrics={metrics} />}
-        </>
-      ) : (
-        <QueryState query={query} />
-      )}
+      {metrics ? <Report metrics={metrics} /> : <QueryState query={query} />}
     </Screen>
   );
 }

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { Controller } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -10,7 +11,7 @@ import { useFormat } from '../../i18n/useFormat';
 import { layout } from '../../styles';
 import type { FilterControl } from './useFilterForm';
 
-export function FilterFields({ control }: { control: FilterControl }) {
+export const FilterFields = memo(({ control }: { control: FilterControl }) => {
   const { t } = useTranslation();
   const format = useFormat();
   const { SheetTextInput } = useDevice();
@@ -65,4 +66,4 @@ export function FilterFields({ control }: { control: FilterControl }) {
       />
     </View>
   );
-}
+});

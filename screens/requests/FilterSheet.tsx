@@ -11,6 +11,7 @@ import { useTranslation } from 'react-i18next';
 import { BackHandler, Keyboard, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button } from '../../components/Button';
+import { Deferred } from '../../components/Deferred';
 import { IconButton } from '../../components/IconButton';
 import { makeStyles } from '../../components/makeStyles';
 import { Text } from '../../components/Text';
@@ -121,7 +122,9 @@ export function FilterSheet({ onClosed }: { onClosed(): void }) {
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={layout.page}
         >
-          <FilterFields control={form.control} />
+          <Deferred>
+            <FilterFields control={form.control} />
+          </Deferred>
         </BottomSheetScrollView>
         <View style={[layout.buttons, layout.gutter, styles.footer]}>
           <Button

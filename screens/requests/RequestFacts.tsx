@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { downPaymentKindOf, type QuoteRequest } from '@chulgo/domain';
 import { Card } from '../../components/Card';
@@ -7,7 +8,7 @@ import { Row } from '../../components/Row';
 import { Text } from '../../components/Text';
 import { useFormat } from '../../i18n/useFormat';
 
-export function RequestFacts({ request }: { request: QuoteRequest }) {
+export const RequestFacts = memo(({ request }: { request: QuoteRequest }) => {
   const { t } = useTranslation();
   const format = useFormat();
   const { trim, downPayment, annualMileageKm, deadline, status } = request;
@@ -75,4 +76,4 @@ export function RequestFacts({ request }: { request: QuoteRequest }) {
       </Card>
     </>
   );
-}
+});
