@@ -18,7 +18,8 @@ const relay = new Transaction((query, values) => {
 
 /**
  * Builds a query's SQL once instead of on every call, which is most of what
- * Drizzle costs. Mark its values with `sql.placeholder`.
+ * Drizzle costs. Mark its values with `sql.placeholder`. It is sent when it is
+ * called, so it goes ahead of plain queries that wait in the same `Promise.all`.
  */
 export function prepared<Result>(
   build: (db: Transaction) => Preparable<Result>,

@@ -1,5 +1,6 @@
 import { sql } from 'drizzle-orm';
 import type { Notification, RequestStatus } from '@chulgo/domain';
+import { prepared } from '../db/prepared';
 import type { Transaction } from '../db/transaction';
 
 export const eventChannel = 'chulgo';
@@ -12,10 +13,15 @@ export type ServerEvent =
   /** A session ended or the status changed, so the account's streams are checked again. */
   | { type: 'accessChanged'; accountId: string };
 
+const notifyAll = prepared(db =>
+  db
+    .select({ sent: sql`pg_notify(${eventChannel}, payload)` })
+    .from(sql`unnest(${sql.placeholder('payloads')}::text[]) as payload`),
+);
+
 /** Every server hears these when the transaction commits, and none does if it rolls back. */
 export function publish(tx: Transaction, ...events: ServerEvent[]) {
-  const payloads = sql.param(events.map(event => JSON.stringify(event)));
-  return tx.execute(
-    sql`select pg_notify(${eventChannel}, unnest(${payloads}::text[]))`,
-  );
+  return notifyAll(tx, {
+    payloads: events.map(event => JSON.stringify(event)),
+  });
 }

@@ -1,9 +1,8 @@
 import { isDeepStrictEqual } from 'node:util';
 import { Injectable } from '@nestjs/common';
-import { and, eq, ne, type SQL } from 'drizzle-orm';
+import { and, eq, ne } from 'drizzle-orm';
 import {
   deadlineError,
-  partnerRequestSchema,
   publicProfileSchema,
   type Page,
   type PageQuery,
@@ -17,21 +16,18 @@ import { readClock } from '../db/clock';
 import { Database } from '../db/database';
 import { takeTurn } from '../db/locks';
 import { keyset, positionOf, toPage } from '../db/paging';
-import { accounts, bids, callerId, deals, requests } from '../db/schema';
+import { accounts, bids, requests } from '../db/schema';
 import { columnsIn, mediaPathOf, only } from '../db/select';
-import type { Transaction } from '../db/transaction';
-import { dealPhotoPaths } from '../deals/dealPhotoPaths';
 import { publish } from '../events/publish';
 import { found, invalid, Refusal } from '../http/refusal';
 import { expireRequest } from '../requests/expireRequest';
 import {
-  isOurs,
-  lockRequest,
-  partnerRequestColumns,
-  requestRowOf,
-} from './requestRow';
+  insertRequest,
+  selectByExternalId,
+  selectById,
+} from './partnerRequests.queries';
+import { isOurs, lockRequest, partnerRequestColumns } from './requestRow';
 
-const dealColumns = columnsIn(deals, partnerRequestSchema.shape.deal.unwrap());
 const profileColumns = {
   ...columnsIn(accounts, publicProfileSchema),
   photoUrl: mediaPathOf(accounts.photoId),
@@ -47,9 +43,9 @@ export class PartnerRequestsService {
     input: RequestInput,
   ): Promise<{ request: PartnerRequest; repeated: boolean }> {
     return this.db.as(caller, async tx => {
-      await takeTurn(tx, `request ${input.externalId}`);
-      const [[earlier], clock] = await Promise.all([
-        this.select(tx, eq(requests.externalId, input.externalId)),
+      const [, [earlier], clock] = await Promise.all([
+        takeTurn(tx, `request ${input.externalId}`),
+        selectByExternalId(tx, input.externalId),
         readClock(tx),
       ]);
       if (earlier) {
@@ -64,21 +60,15 @@ export class PartnerRequestsService {
       if (deadline) {
         throw invalid({ deadline });
       }
-      const request = only(
-        await tx
-          .insert(requests)
-          .values({ ...requestRowOf(input), partnerId: callerId })
-          .returning(partnerRequestColumns),
-      );
+      const request = only(await insertRequest(tx, input));
       await publish(tx, { type: 'newRequest', id: request.id });
       return { request: { ...request, deal: null }, repeated: false };
     });
   }
 
   async read(caller: Caller, id: string): Promise<PartnerRequest> {
-    return found(
-      await this.db.as(caller, tx => this.select(tx, eq(requests.id, id))),
-    );
+    const [rows] = await this.db.batch(caller, tx => [selectById(tx, id)]);
+    return found(rows);
   }
 
   withdraw(caller: Caller, id: string): Promise<void> {
@@ -129,21 +119,5 @@ export class PartnerRequestsService {
       dealer,
     }));
     return toPage(offers, limit, bid => bid.submittedAt);
-  }
-
-  private async select(tx: Transaction, which: SQL): Promise<PartnerRequest[]> {
-    const rows = await tx
-      .select({
-        request: partnerRequestColumns,
-        deal: dealColumns,
-        photoPaths: dealPhotoPaths,
-      })
-      .from(requests)
-      .leftJoin(deals, eq(deals.requestId, requests.id))
-      .where(and(isOurs, which));
-    return rows.map(({ request, deal, photoPaths }) => ({
-      ...request,
-      deal: deal && { ...deal, photoPaths },
-    }));
   }
 }
