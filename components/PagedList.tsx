@@ -1,6 +1,11 @@
 import { useMemo, type ReactElement, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, type FlatListProps } from 'react-native';
+import {
+  FlatList,
+  type FlatListProps,
+  type ListRenderItem,
+  type ListRenderItemInfo,
+} from 'react-native';
 import type { Page } from '@chulgo/domain';
 import { failureOf } from '../api/failure';
 import { layout } from '../styles';
@@ -24,6 +29,7 @@ interface Props<Item> extends Omit<FlatListProps<Item>, 'data'> {
   query: PagedQuery<Item>;
   /** Rows to show in place of the query's own. */
   items?: readonly Item[];
+  renderItem: ListRenderItem<Item>;
   empty: ReactElement;
   ref?: Ref<FlatList<Item>>;
 }
@@ -31,6 +37,7 @@ interface Props<Item> extends Omit<FlatListProps<Item>, 'data'> {
 export function PagedList<Item extends { id: string }>({
   query,
   items,
+  renderItem,
   empty,
   ...list
 }: Props<Item>) {
@@ -51,6 +58,7 @@ export function PagedList<Item extends { id: string }>({
     <FlatList
       {...listWindow}
       data={rows}
+      renderItem={row => <Row {...row} render={renderItem} />}
       tabIndex={0}
       contentContainerStyle={layout.page}
       keyboardShouldPersistTaps="handled"
@@ -60,6 +68,19 @@ export function PagedList<Item extends { id: string }>({
       ListFooterComponent={pages && <ListEnd query={query} />}
       {...list}
     />
+  );
+}
+
+/** Keeps a drawn row as it is while the list draws the rows below it. */
+function Row<Item>({
+  render,
+  item,
+  index,
+  separators,
+}: ListRenderItemInfo<Item> & { render: ListRenderItem<Item> }) {
+  return useMemo(
+    () => render({ item, index, separators }),
+    [render, item, index, separators],
   );
 }
 

@@ -10,6 +10,7 @@ import { downPaymentKindOf, type RequestDetail } from '@chulgo/domain';
 import { failureOf } from '../../api/failure';
 import { useRequestQuery } from '../../api/requests';
 import { Countdown } from '../../components/Countdown';
+import { Deferred } from '../../components/Deferred';
 import { QueryState } from '../../components/QueryState';
 import { Screen } from '../../components/Screen';
 import { showToast } from '../../components/toast';
@@ -32,16 +33,23 @@ export function BidForm({ route }: StaticScreenProps<{ requestId: string }>) {
   const { t } = useTranslation();
   const query = useRequestQuery(route.params.requestId);
   const request = query.currentData;
-  return request ? (
-    <Form
-      key={request.id}
-      request={request}
-      gone={failureOf(query.error).code === 'not_found'}
-    />
-  ) : (
+  const waiting = (
     <Screen title={t('bids.form.title')}>
       <QueryState query={query} cards={2} />
     </Screen>
+  );
+  return (
+    <Deferred fallback={waiting}>
+      {request ? (
+        <Form
+          key={request.id}
+          request={request}
+          gone={failureOf(query.error).code === 'not_found'}
+        />
+      ) : (
+        waiting
+      )}
+    </Deferred>
   );
 }
 

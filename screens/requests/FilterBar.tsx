@@ -1,4 +1,5 @@
 import type { TFunction } from 'i18next';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { FeedFilter } from '@chulgo/domain';
@@ -43,7 +44,7 @@ function conditionsOf(filter: FeedFilter, t: TFunction, format: Format) {
   ];
 }
 
-export function FilterBar({ onOpenSheet }: { onOpenSheet(): void }) {
+export const FilterBar = memo(({ onOpenSheet }: { onOpenSheet(): void }) => {
   const { t } = useTranslation();
   const { filter, change } = useFilter();
   const conditions = conditionsOf(filter, t, useFormat());
@@ -92,4 +93,4 @@ export function FilterBar({ onOpenSheet }: { onOpenSheet(): void }) {
       </ChipStrip>
     </>
   );
-}
+});

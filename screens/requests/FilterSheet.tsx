@@ -15,10 +15,12 @@ import { Deferred } from '../../components/Deferred';
 import { IconButton } from '../../components/IconButton';
 import { makeStyles } from '../../components/makeStyles';
 import { Text } from '../../components/Text';
+import { selectFilter } from '../../store/feed/selectors';
+import { filterChanged } from '../../store/feed/slice';
+import { useAppStore } from '../../store/hooks';
 import { layout } from '../../styles';
 import { radius, spacing } from '../../theme';
 import { FilterFields } from './FilterFields';
-import { useFilter } from './useFilter';
 import { useFilterForm } from './useFilterForm';
 
 const snapPoints = ['92%'];
@@ -56,8 +58,10 @@ export function FilterSheet({ onClosed }: { onClosed(): void }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const { filter, change } = useFilter();
-  const form = useFilterForm(filter);
+  // Read rather than watched, so that Apply does not draw a sheet that is leaving.
+  const store = useAppStore();
+  const currentFilter = () => selectFilter(store.getState());
+  const form = useFilterForm(currentFilter());
   const sheet = useRef<BottomSheetModal>(null);
 
   const close = useCallback(() => {
@@ -82,7 +86,7 @@ export function FilterSheet({ onClosed }: { onClosed(): void }) {
   );
 
   const apply = form.handleSubmit(chosen => {
-    change(chosen);
+    store.dispatch(filterChanged({ ...currentFilter(), ...chosen }));
     close();
   });
 

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, View } from 'react-native';
 import { Button } from '../../components/Button';
@@ -15,10 +15,10 @@ export function RequestList() {
   const navigation = useNavigation();
   const [filtering, setFiltering] = useState(false);
 
-  function openFilters() {
+  const openFilters = useCallback(() => {
     Keyboard.dismiss();
     setFiltering(true);
-  }
+  }, []);
 
   return (
     <View aria-hidden={filtering} style={layout.fill}>
