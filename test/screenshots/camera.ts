@@ -16,6 +16,17 @@ const views = [
 /** Runs in the page, where `textScale` has added the last style sheet. */
 function enlargeText(enlarged) {
   document.adoptedStyleSheets.at(-1).disabled = !enlarged;
+  window.visualViewport.dispatchEvent(new Event('resize'));
+}
+
+/** Runs in the page. `Text` caps its 25-point variants at 150%, which a browser ignores. */
+function capLargestText() {
+  const { selectorText } = [...document.styleSheets]
+    .flatMap(sheet => [...sheet.cssRules])
+    .find(rule => rule.style?.fontSize === '25px');
+  document.adoptedStyleSheets
+    .at(-1)
+    .insertRule(`body ${selectorText} { text-size-adjust: 150% }`);
 }
 
 /** Runs in the page: how much of the screen in front is scrolled out of sight. */
@@ -68,6 +79,7 @@ export async function openWithCamera(openPhone, options) {
     ...options,
   });
   const { page } = phone;
+  await page.evaluate(capLargestText);
   await page.evaluate(enlargeText, false);
   await page.addStyleTag({ content: '#banners { display: none }' });
 

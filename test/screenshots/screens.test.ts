@@ -3,6 +3,8 @@ import { languages } from '@chulgo/domain';
 import { i18n } from '../../i18n';
 import { usePhones } from '../support/browser';
 import { openWithCamera } from './camera';
+import { loadingScreens } from './loadingScreens';
+import { shootLoadStates } from './loadStates';
 import { useMarket } from './market';
 import { readmePicture } from './readmePicture';
 import * as accounts from './tours/accounts';
@@ -33,11 +35,11 @@ test('the picture in the README', async () => {
 describe.each(languages)('%s', language => {
   const t = i18n.getFixedT(language);
 
-  async function open(as = undefined, controls = undefined) {
+  async function open(as = undefined, options = {}) {
     const { phone, shoot } = await openWithCamera(openPhone, {
       as,
       language,
-      controls,
+      ...options,
     });
     const tap = (key, values = {}) => phone.tap(t(key, values));
     const sees = (key, values = {}) => phone.sees(t(key, values));
@@ -45,13 +47,18 @@ describe.each(languages)('%s', language => {
       phone.page.getByRole('tab', { name: t(`common.tabs.${name}`) }).click();
 
     /** Opens a screen or a dialog, shoots it and leaves it. */
-    async function visit(key, state, wayOut, options = {}) {
+    async function visit(key, state, wayOut, shot = {}) {
       await tap(key);
-      await shoot(state, options);
+      await shoot(state, shot);
       await tap(wayOut);
     }
     return { phone, shoot, tap, sees, tab, visit };
   }
 
   test.each(Object.keys(tours))('%s', name => tours[name]({ market, open, t }));
+
+  test.each(Object.keys(loadingScreens))(
+    '%s while loading, failed and offline',
+    name => shootLoadStates(name, loadingScreens[name], { market, open, t }),
+  );
 });

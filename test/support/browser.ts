@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { chromium } from 'playwright-core';
+import { chromium, type Page } from 'playwright-core';
 import { afterAll, afterEach, beforeAll, expect, inject } from 'vitest';
 import type { Controls } from '../../dev/browser/controls';
 import { storageKeys } from '../../dev/browser/storageKeys';
@@ -23,6 +23,8 @@ interface PhoneOptions {
   /** Gives the screen a status bar and a home bar to stay clear of. */
   notch?: boolean;
   controls?: Partial<Controls>;
+  /** For routes and scripts that must be there for the first call. */
+  beforeLaunch?(page: Page): Promise<unknown>;
 }
 
 export function launchChromium() {
@@ -107,6 +109,7 @@ export function usePhones(server: { url: string }) {
         insets: { top: 47, bottom: 34 },
       });
     }
+    await options.beforeLaunch?.(phone.page);
     await phone.launch(`${origin}/browser/?phone=${name}`);
     return phone;
   };

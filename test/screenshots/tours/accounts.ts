@@ -5,8 +5,20 @@ export async function signingIn({ open, t }) {
   await sees('auth.tagline');
   await shoot('sign-in');
 
+  await phone.fill({
+    [t('auth.email')]: 'seojun.park@example.com',
+    [t('auth.password')]: 'not this one',
+  });
+  await tap('auth.signIn');
+  await sees('errors.failure.invalid_credentials');
+  await shoot('sign-in-refused');
+  await tap('auth.method.code');
+  await tap('auth.code.send');
+  await sees('auth.code.sent');
+  await shoot('sign-in-code');
+  await tap('auth.method.password');
+
   await tap('auth.forgot');
-  await phone.fill({ [t('auth.email')]: 'seojun.park@example.com' });
   await tap('auth.code.send');
   await sees('auth.code.sent');
   await shoot('reset-password');
@@ -28,6 +40,7 @@ export async function applying({ market, open }) {
   );
   await pending.sees('application.pending.title');
   await pending.shoot('pending', whole);
+  await pending.visit('auth.correct.open', 'correct-email', 'common.cancel');
 
   const rejected = await open(await market.sample('rejected'));
   await rejected.sees('application.rejected.title');
@@ -41,13 +54,21 @@ export async function applying({ market, open }) {
 }
 
 export async function profile({ market, open, t }) {
-  const { phone, shoot, tab, visit } = await open(
+  const { phone, shoot, tap, sees, tab, visit } = await open(
     await market.sample('dealer'),
-    { denyNotifications: true },
+    { controls: { denyNotifications: true } },
   );
   await tab('profile');
   await shoot('profile', whole);
-  await visit('profile.edit', 'edit-profile', 'common.back', whole);
+  await tap('profile.edit');
+  await shoot('edit-profile', whole);
+  await phone.fill({
+    [t('profile.intro')]: '출고까지 책임집니다. '.repeat(45),
+  });
+  await tap('common.save');
+  await sees('errors.field.too_long');
+  await shoot('edit-profile-refused');
+  await visit('common.back', 'discard-changes', 'common.discard');
   await visit('profile.password.title', 'change-password', 'common.back');
   await visit('auth.delete.action', 'delete-account', 'common.cancel');
   await phone.tap(new RegExp(`^${t('inbox.title')}`));

@@ -36,7 +36,12 @@ export async function bidding({ market, open, t }) {
 
   await tap('bids.detail.bid');
   await visit('bids.form.loadTemplate', 'template-picker', 'common.close');
+  await tap('bids.form.first.send');
+  await shoot('bid-form-refused');
+  await phone.fill({ [t('bids.field.monthlyPayment')]: '135만' });
+  await visit('bids.form.first.send', 'bid-no-residual', 'common.keepEditing');
   await phone.tap('리스 36개월 기본');
+  await visit('bids.form.saveAsTemplate', 'template-name', 'common.cancel');
   await phone.fill({ [t('bids.field.monthlyPayment')]: '65,000' });
   await visit('bids.form.first.send', 'bid-doubts', 'common.keepEditing');
   await phone.fill({ [t('bids.field.monthlyPayment')]: '65만' });

@@ -1,5 +1,7 @@
 export async function reviewing({ market, open, t }) {
-  const { phone, shoot, tap, tab, visit } = await open(await market.reviewer());
+  const { phone, shoot, tap, sees, tab, visit } = await open(
+    await market.reviewer(),
+  );
   await phone.sees('최수아');
   await shoot('review-queue');
 
@@ -15,4 +17,8 @@ export async function reviewing({ market, open, t }) {
   await tap('labels.dealerStatus.suspended');
   await phone.tap(/강현우/);
   await shoot('review-dealer', { whole: true });
+  await tap('common.back');
+  await phone.fill({ [t('review.dealers.search')]: 'Nobody' });
+  await sees('review.dealers.noMatchTitle');
+  await shoot('review-dealers-no-match');
 }

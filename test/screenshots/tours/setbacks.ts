@@ -1,3 +1,4 @@
+import { waitForever } from '../loadStates';
 import { openDeal } from '../market';
 
 const whole = { whole: true };
@@ -34,7 +35,8 @@ export async function losing({ market, open, t }) {
 export async function uploading({ market, open, t }) {
   const dealer = await market.sample('dealer');
   const { phone, shoot, tap, tab, sees, visit } = await open(dealer, {
-    denyCamera: true,
+    controls: { denyCamera: true },
+    beforeLaunch: waitForever,
   });
   await tab('customers');
   await openDeal({ phone, t }, dealer, 'photos');
@@ -64,16 +66,34 @@ export async function nothingWaiting({ market, open }) {
     ['feed-empty', await market.dealer()],
     ['review-queue-empty', await market.reviewer()],
   ]) {
-    const { phone, shoot } = await open(account);
-    await phone.page
-      .context()
-      .route(/\/(requests|review\/applications)(\?|$)/, noRows);
-    await phone.page.reload();
+    const { phone, shoot } = await open(account, {
+      beforeLaunch: page =>
+        page.route(/\/api\/(requests|review\/applications)(\?|$)/, noRows),
+    });
     await phone.page.getByRole('tablist').waitFor();
-    await phone.page
-      .getByTestId('request')
-      .first()
-      .waitFor({ state: 'hidden' });
     await shoot(state);
   }
+}
+
+export async function interrupted({ market, open }) {
+  const [dealer, partner] = await Promise.all([
+    market.dealer(),
+    market.partner(),
+  ]);
+  const request = await partner.request({ model: 'Staria' });
+  const { phone, shoot, tap, sees } = await open(dealer);
+  await phone.isLive();
+  await phone.tap(/Staria/);
+  await tap('bids.detail.bid');
+  await sees('bids.form.first.send');
+  await partner.delete(`/partner/requests/${request.id}`);
+  await sees('errors.failure.request_closed');
+  await shoot('bid-form-locked');
+  await tap('common.back');
+  await sees('bids.detail.gone');
+  await shoot('request-closed');
+
+  await dealer.post('/auth/signout');
+  await sees('auth.sessionEnded');
+  await shoot('session-ended');
 }
