@@ -17,7 +17,10 @@ export function IosDatePicker(props: DatePickerProps) {
   const range = calendarRange(props);
   const [chosen, setChosen] = useState(range.value);
   const { colors, mode } = useTheme().theme;
-  const styles = useStyles(useSafeAreaInsets());
+  const styles = useStyles();
+  const clearOfHomeBar = {
+    paddingBottom: useSafeAreaInsets().bottom + spacing.sm,
+  };
 
   return (
     <Modal transparent animationType="fade" onRequestClose={onCancel}>
@@ -26,7 +29,7 @@ export function IosDatePicker(props: DatePickerProps) {
         <ScrollView
           alwaysBounceVertical={false}
           style={styles.sheet}
-          contentContainerStyle={styles.content}
+          contentContainerStyle={[styles.content, clearOfHomeBar]}
         >
           <Text variant="title" role="heading" style={layout.gutter}>
             {labels.title}
@@ -54,7 +57,7 @@ export function IosDatePicker(props: DatePickerProps) {
   );
 }
 
-const useStyles = makeStyles(({ colors }, insets: { bottom: number }) => ({
+const useStyles = makeStyles(({ colors }) => ({
   scrim: { flex: 1, backgroundColor: colors.scrim },
   sheet: {
     flexGrow: 0,
@@ -63,10 +66,6 @@ const useStyles = makeStyles(({ colors }, insets: { bottom: number }) => ({
     borderTopRightRadius: radius.card,
     backgroundColor: colors.surface,
   },
-  content: {
-    gap: spacing.sm,
-    paddingTop: spacing.lg,
-    paddingBottom: insets.bottom + spacing.sm,
-  },
+  content: { gap: spacing.sm, paddingTop: spacing.lg },
   calendar: { alignSelf: 'center' },
 }));
