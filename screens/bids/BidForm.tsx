@@ -79,16 +79,20 @@ function Form({ request, gone }: { request: RequestDetail; gone: boolean }) {
     }
   }
 
-  const summary = [
-    format.vehicle(request),
+  const facts = [
     t(`labels.product.${request.productType}`),
     format.priceRange(request.priceMin, request.priceMax),
     request.downPayment &&
       [
         t(`labels.downPaymentKind.${downPaymentKindOf(request)}`),
         format.compactWon(request.downPayment),
-      ].join('\u00A0'),
+      ].join(' '),
     request.annualMileageKm && format.km(request.annualMileageKm),
+  ];
+  // A line breaks between two facts, never between a figure and its unit.
+  const summary = [
+    format.vehicle(request),
+    ...facts.map(fact => fact && fact.replace(/ /g, '\u00A0')),
   ];
 
   return (

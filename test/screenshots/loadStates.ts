@@ -9,7 +9,7 @@ export const waitForever = page =>
 /** Opens a screen with its calls unanswered, then failed, then answered and the network cut. */
 export async function shootLoadStates(
   name,
-  { as, calls, reach },
+  { as, calls, reach, whole },
   { market, open, t },
 ) {
   const held = [];
@@ -29,12 +29,12 @@ export async function shootLoadStates(
 
   await reach?.({ ...tour, t });
   await phone.page.getByRole('progressbar').first().waitFor();
-  await shoot(`${name}-loading`, { loading: true });
+  await shoot(`${name}-loading`, { loading: true, whole });
 
   answer = call => call.fulfill({ status: 500 });
   await Promise.all(held.map(answer));
   await sees('common.loadFailed');
-  await shoot(`${name}-error`);
+  await shoot(`${name}-error`, { whole });
 
   answer = call => call.continue();
   // A return to the app fetches again. Retry could vanish under the tap, on a screen that polls.

@@ -20,6 +20,8 @@ const reviewer = (calls, reach = undefined) => ({
 export const loadingScreens = {
   privacy: {
     calls: /\/operator/,
+    // What it loads comes last.
+    whole: true,
     async reach({ phone, tap, t }) {
       await tap('auth.signUp.title');
       await tap('auth.signUp.readNotice');
