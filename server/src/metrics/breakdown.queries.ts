@@ -2,8 +2,9 @@ import { and, count, desc, eq, sql, type SQLWrapper } from 'drizzle-orm';
 import { responseSpeedLimits, type ProductType } from '@chulgo/domain';
 import { prepared } from '../db/prepared';
 import { bids, deals, requests } from '../db/schema';
+import { isMyDeal } from '../deals/dealView';
 import { responseMinutes } from './figures.queries';
-import { countWhere, isCountedBid, isMyDeal, within } from './stretch';
+import { countWhere, isCountedBid, within } from './stretch';
 
 /** The place in `starts` of the point that an instant falls in. */
 const pointOf = (instant: SQLWrapper) =>

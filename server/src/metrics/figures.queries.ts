@@ -11,14 +11,8 @@ import {
 } from 'drizzle-orm';
 import { prepared } from '../db/prepared';
 import { bids, deals, requests, requestTallies } from '../db/schema';
-import {
-  countWhere,
-  end,
-  isCountedBid,
-  isMyDeal,
-  start,
-  within,
-} from './stretch';
+import { isMyDeal } from '../deals/dealView';
+import { countWhere, end, isCountedBid, start, within } from './stretch';
 
 const isSpecialty = (brand: SQLWrapper) =>
   sql`${brand} = any(${sql.placeholder('specialtyBrands')})`;

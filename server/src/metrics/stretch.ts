@@ -1,6 +1,6 @@
 import { and, eq, ne, sql, type SQLWrapper } from 'drizzle-orm';
 import type { Stretch } from '@chulgo/domain';
-import { bids, callerId, deals } from '../db/schema';
+import { bids, callerId } from '../db/schema';
 
 export const start = sql`${sql.placeholder('start')}::timestamptz`;
 export const end = sql`${sql.placeholder('end')}::timestamptz`;
@@ -25,8 +25,6 @@ export const isCountedBid = and(
   ne(bids.status, 'withdrawn'),
   within(bids.submittedAt),
 );
-
-export const isMyDeal = eq(deals.dealerId, callerId);
 
 export const countWhere = (condition?: SQLWrapper) =>
   sql`count(*) filter (where ${condition})`.mapWith(Number);
