@@ -13,7 +13,9 @@ interface Props {
 }
 
 export function SwitchRow({ label, detail, value, onChange, disabled }: Props) {
-  const { colors } = useTheme().theme;
+  const { colors, mode } = useTheme().theme;
+  // The thumb overhangs its track, and in the dark no shadow sets it off from the card.
+  const thumb = mode === 'dark' ? colors.text : colors.surface;
   return (
     <View style={layout.control}>
       <RowText label={label} detail={detail} />
@@ -23,8 +25,8 @@ export function SwitchRow({ label, detail, value, onChange, disabled }: Props) {
         onValueChange={onChange}
         disabled={disabled}
         hitSlop={spacing.md}
-        color={colors.surface}
-        thumbColor={colors.surface}
+        color={thumb}
+        thumbColor={thumb}
         trackColor={{ true: colors.primary, false: colors.outline }}
         ios_backgroundColor={colors.outline}
       />
