@@ -1,5 +1,6 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import type { Dealer } from '@chulgo/domain';
 import { useApplicationsInfiniteQuery } from '../../api/review';
 import { EmptyState } from '../../components/EmptyState';
 import { PagedList } from '../../components/PagedList';
@@ -11,9 +12,30 @@ import { WaitingBadge } from './WaitingBadge';
 // Reviewers have no stream.
 const pollMs = 15_000;
 
-export function ApplicationList() {
+function ApplicationCard({ dealer }: { dealer: Dealer }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  return (
+    <DealerCard
+      dealer={dealer}
+      badge={<WaitingBadge since={dealer.submittedAt ?? dealer.createdAt} />}
+      note={t(
+        dealer.revision > 1 ? 'review.queue.resubmitted' : 'review.queue.first',
+      )}
+      onPress={() =>
+        navigation.navigate('ApplicationDetail', { dealerId: dealer.id })
+      }
+    />
+  );
+}
+
+// The screen renders whenever it gains or loses the focus, and its rows need not.
+const renderApplication = ({ item }: { item: Dealer }) => (
+  <ApplicationCard dealer={item} />
+);
+
+export function ApplicationList() {
+  const { t } = useTranslation();
   const query = useApplicationsInfiniteQuery(undefined, {
     pollingInterval: useIsFocused() ? pollMs : 0,
   });
@@ -26,20 +48,7 @@ export function ApplicationList() {
     >
       <PagedList
         query={query}
-        renderItem={({ item }) => (
-          <DealerCard
-            dealer={item}
-            badge={<WaitingBadge since={item.submittedAt ?? item.createdAt} />}
-            note={t(
-              item.revision > 1
-                ? 'review.queue.resubmitted'
-                : 'review.queue.first',
-            )}
-            onPress={() =>
-              navigation.navigate('ApplicationDetail', { dealerId: item.id })
-            }
-          />
-        )}
+        renderItem={renderApplication}
         empty={
           <EmptyState
             icon="checkmark-done-outline"
