@@ -1,16 +1,14 @@
 import { useMemo, type ReactElement, type Ref } from 'react';
-import { useTranslation } from 'react-i18next';
 import {
   FlatList,
+  View,
   type FlatListProps,
   type ListRenderItem,
   type ListRenderItemInfo,
 } from 'react-native';
 import type { Page } from '@chulgo/domain';
-import { failureOf } from '../api/failure';
 import { layout } from '../styles';
-import { Banner } from './Banner';
-import { failureMessage } from './failures';
+import { FetchFailure } from './FetchFailure';
 import { listWindow } from './listWindow';
 import { Placeholder } from './Placeholder';
 import { QueryState, type Query } from './QueryState';
@@ -22,14 +20,17 @@ interface PagedQuery<Item> extends Query {
   isError: boolean;
   hasNextPage: boolean;
   isFetchingNextPage: boolean;
+  isFetchNextPageError: boolean;
   fetchNextPage(): unknown;
 }
 
-interface Props<Item> extends Omit<FlatListProps<Item>, 'data'> {
+interface Props<Item>
+  extends Omit<FlatListProps<Item>, 'data' | 'ListHeaderComponent'> {
   query: PagedQuery<Item>;
   /** Rows to show in place of the query's own. */
   items?: readonly Item[];
   renderItem: ListRenderItem<Item>;
+  header?: ReactElement;
   empty: ReactElement;
   ref?: Ref<FlatList<Item>>;
 }
@@ -38,6 +39,7 @@ export function PagedList<Item extends { id: string }>({
   query,
   items,
   renderItem,
+  header,
   empty,
   ...list
 }: Props<Item>) {
@@ -47,6 +49,13 @@ export function PagedList<Item extends { id: string }>({
     [items, pages],
   );
   const refreshControl = usePullToRefresh(query.refetch);
+
+  const failure =
+    pages && query.isError ? <FetchFailure query={query} /> : null;
+  // It shows where the eye is: at the foot for a next page, and otherwise at the top.
+  const [failureAbove, failureBelow] = query.isFetchNextPageError
+    ? [null, failure]
+    : [failure, null];
 
   function loadMore() {
     if (query.hasNextPage && !query.isFetching && !query.isError) {
@@ -65,7 +74,17 @@ export function PagedList<Item extends { id: string }>({
       refreshControl={refreshControl}
       onEndReached={loadMore}
       ListEmptyComponent={pages ? empty : <QueryState query={query} />}
-      ListFooterComponent={pages && <ListEnd query={query} />}
+      ListHeaderComponent={
+        (failureAbove || header) && (
+          <View style={layout.stack}>
+            {failureAbove}
+            {header}
+          </View>
+        )
+      }
+      ListFooterComponent={
+        query.isFetchingNextPage ? <Placeholder cards={1} /> : failureBelow
+      }
       {...list}
     />
   );
@@ -88,20 +107,4 @@ function Row<Item>({
 function distinctItems<Item extends { id: string }>(pages: Page<Item>[]) {
   const items = pages.flatMap(page => page.items);
   return [...new Map(items.map(item => [item.id, item])).values()];
-}
-
-/** Under a list's last row: the next page arriving, or why it did not. */
-export function ListEnd({ query }: { query: PagedQuery<unknown> }) {
-  const { t } = useTranslation();
-  if (query.isFetchingNextPage) {
-    return <Placeholder cards={1} />;
-  }
-  // The Offline banner already speaks for a lost connection.
-  return query.isError && failureOf(query.error).code !== 'offline' ? (
-    <Banner
-      tone="error"
-      message={failureMessage(query.error)}
-      action={{ title: t('common.retry'), onPress: query.refetch }}
-    />
-  ) : null;
 }

@@ -5,6 +5,7 @@ import { failureMessage } from './failures';
 import { Placeholder } from './Placeholder';
 
 export interface Query {
+  currentData?: unknown;
   error?: unknown;
   isFetching: boolean;
   refetch(): unknown;

@@ -5,9 +5,11 @@ import { SafeAreaView, type Edge } from 'react-native-safe-area-context';
 import { layout } from '../styles';
 import { spacing } from '../theme';
 import { Deferred } from './Deferred';
+import { FetchFailure } from './FetchFailure';
 import { FormScroll } from './FormScroll';
 import { makeStyles } from './makeStyles';
 import { OfflineBanner } from './OfflineBanner';
+import type { Query } from './QueryState';
 import { ScreenHeader, type HeaderProps } from './ScreenHeader';
 import { Text } from './Text';
 import { usePullToRefresh } from './usePullToRefresh';
@@ -22,7 +24,8 @@ interface Props extends HeaderProps {
   /** False when the child is a list, which scrolls by itself. */
   scroll?: boolean;
   scrollRef?: RefObject<ScrollView | null>;
-  onRefresh?(): unknown;
+  /** What the screen shows. A pull fetches it again, and a failure to do so is told. */
+  query?: Query;
   children: ReactNode;
 }
 
@@ -34,13 +37,13 @@ export function Screen({
   footer,
   scroll = true,
   scrollRef,
-  onRefresh,
+  query,
   children,
   ...header
 }: Props) {
   const styles = useStyles();
   const hasTabBar = useContext(BottomTabBarHeightContext) !== undefined;
-  const refreshControl = usePullToRefresh(onRefresh);
+  const refreshControl = usePullToRefresh(query?.refetch);
   const [scrolled, setScrolled] = useState(false);
   const line = subtitle ? (
     <Text
@@ -82,6 +85,7 @@ export function Screen({
               }
             >
               {lineScrolls && line}
+              {query?.currentData ? <FetchFailure query={query} /> : null}
               {children}
             </FormScroll>
           ) : (

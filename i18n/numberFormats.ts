@@ -42,10 +42,12 @@ export function numberFormats(t: TFunction, language: Language) {
     won: (amount: number) => t('format.won', { amount: number(amount, 0) }),
     /** ₩52M or 5,200만. */
     compactWon: (amount: number) => (korean ? '' : '₩') + short(amount),
-    /** ₩48M–52M or 4,800만~5,200만원. */
+    /** ₩48M–52M or 4,800만~5,200만 원. */
     priceRange(min: number, max: number) {
       const ends = [...new Set([short(min), short(max)])];
-      return t('format.won', { amount: ends.join(korean ? '~' : '–') });
+      const amount = ends.join(korean ? '~' : '–');
+      // 원 stands apart from a unit, as a money field reads it back.
+      return t('format.won', { amount: amount.replace(/[만억]$/, '$&\u00A0') });
     },
     /** Takes points, not a fraction: 45.5 is 45.5%. */
     percent: (points: number, decimals = 2) => `${number(points, decimals)}%`,

@@ -63,6 +63,7 @@ export default {
   nextStage: 'Next stage',
   stepBack: 'Step back',
   complete: 'Complete',
+  movedAfterAll: 'The stage did change. There is no need to try again.',
   completed: 'Delivery complete',
   blocked: {
     contractDate: 'Choose the contract date first.',

@@ -63,6 +63,7 @@ export default {
   nextStage: '다음 단계',
   stepBack: '이전 단계',
   complete: '출고 완료',
+  movedAfterAll: '단계가 변경됐어요. 다시 시도하지 않아도 돼요.',
   completed: '출고를 완료했어요',
   blocked: {
     contractDate: '계약일을 먼저 선택해 주세요.',

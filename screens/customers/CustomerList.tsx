@@ -6,6 +6,7 @@ import { EmptyState } from '../../components/EmptyState';
 import { Screen } from '../../components/Screen';
 import { SearchField } from '../../components/SearchField';
 import { Segmented } from '../../components/Segmented';
+import { useRefetchOnFocus } from '../../components/useRefetchOnFocus';
 import { DealPages } from './DealPages';
 import { DealSections } from './DealSections';
 import { FinishedDeals } from './FinishedDeals';
@@ -15,7 +16,8 @@ export function CustomerList() {
   const { t } = useTranslation();
   const [q, setQ] = useState('');
   const [view, setView] = useState<'stages' | 'today'>('stages');
-  const { deals, agenda } = useLiveDeals();
+  const { query, deals, agenda } = useLiveDeals();
+  useRefetchOnFocus(query);
   const today = t('customers.views.today');
   const LiveDeals = view === 'today' ? Today : ByStage;
 

@@ -30,7 +30,7 @@ export function DealDetail({ route }: StaticScreenProps<{ dealId: string }>) {
   const screen = {
     title: deal.customerName ?? t('customers.deal'),
     subtitle: `${format.vehicle(deal)} · ${product}`,
-    onRefresh: query.refetch,
+    query,
   };
   return isLive(deal.stage) ? (
     <LiveDeal key={deal.id} deal={deal} stage={deal.stage} {...screen} />

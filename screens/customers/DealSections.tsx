@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
 import { SectionList, StyleSheet, View } from 'react-native';
+import { FetchFailure } from '../../components/FetchFailure';
 import { listWindow } from '../../components/listWindow';
-import { ListEnd } from '../../components/PagedList';
 import { QueryState } from '../../components/QueryState';
 import { usePullToRefresh } from '../../components/usePullToRefresh';
+import { useReturnToTop } from '../../components/useReturnToTop';
 import { layout } from '../../styles';
 import { spacing } from '../../theme';
 import { DealCard, type DealCardProps } from './DealCard';
@@ -20,8 +21,11 @@ interface Props {
 
 export function DealSections({ query, sections, empty, footer }: Props) {
   const refreshControl = usePullToRefresh(query.refetch);
+  const list =
+    useReturnToTop<SectionList<DealCardProps, Props['sections'][number]>>();
   return (
     <SectionList
+      ref={list}
       {...listWindow}
       tabIndex={0}
       sections={sections.filter(section => section.data.length > 0)}
@@ -32,14 +36,16 @@ export function DealSections({ query, sections, empty, footer }: Props) {
       )}
       renderSectionFooter={() => <View style={styles.afterSection} />}
       ItemSeparatorComponent={Gap}
-      ListHeaderComponent={<RefusedTicks style={styles.afterSection} />}
-      ListEmptyComponent={query.data ? empty : <QueryState query={query} />}
-      ListFooterComponent={
-        <View style={layout.stack}>
-          {query.data && <ListEnd query={query} />}
-          {footer}
-        </View>
+      ListHeaderComponent={
+        <>
+          {query.data && (
+            <FetchFailure query={query} style={styles.afterSection} />
+          )}
+          <RefusedTicks style={styles.afterSection} />
+        </>
       }
+      ListEmptyComponent={query.data ? empty : <QueryState query={query} />}
+      ListFooterComponent={footer}
       stickySectionHeadersEnabled={false}
       keyboardShouldPersistTaps="handled"
       refreshControl={refreshControl}

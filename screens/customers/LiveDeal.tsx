@@ -4,6 +4,7 @@ import { StyleSheet, type ScrollView } from 'react-native';
 import { steps, type Deal, type LiveStage } from '@chulgo/domain';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
+import type { Query } from '../../components/QueryState';
 import { Screen } from '../../components/Screen';
 import type { HeaderProps } from '../../components/ScreenHeader';
 import { spacing } from '../../theme';
@@ -20,7 +21,7 @@ import { useStageMove } from './useStageMove';
 interface Props extends HeaderProps {
   deal: Deal;
   stage: LiveStage;
-  onRefresh(): unknown;
+  query: Query;
 }
 
 export function LiveDeal({ deal, stage, ...screen }: Props) {

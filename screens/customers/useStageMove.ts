@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { firstValueFrom, timer } from 'rxjs';
 import { steps, type Deal, type LiveStage, type Stage } from '@chulgo/domain';
@@ -24,8 +24,18 @@ export function useStageMove(
   const { anySending } = useDealUploads(deal.id);
   const [moving, setMoving] = useState(false);
   const [blockedAt, setBlockedAt] = useState<Stage | null>(null);
+  const [unansweredMove, setUnansweredMove] = useState<Stage | null>(null);
+
+  // The failure said to try again, which would now take the deal one stage further.
+  useEffect(() => {
+    if (unansweredMove === stage) {
+      setUnansweredMove(null);
+      showToast(t('customers.movedAfterAll'));
+    }
+  }, [unansweredMove, stage, t]);
 
   async function send(to: Stage) {
+    setUnansweredMove(null);
     if (!(await saveNotes())) {
       return;
     }
@@ -34,6 +44,9 @@ export function useStageMove(
     );
     if (failure) {
       toastFailure(failure);
+      if (failure.code === 'offline' || failure.code === 'unavailable') {
+        setUnansweredMove(to);
+      }
     } else if (to === 'delivered') {
       showToast(t('customers.completed'));
     }

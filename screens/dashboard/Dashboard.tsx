@@ -1,11 +1,13 @@
-import { useFocusEffect } from '@react-navigation/native';
-import { memo, useCallback, useDeferredValue, useState } from 'react';
+import { memo, useDeferredValue, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { ScrollView } from 'react-native';
 import { periods, type Metrics, type Period } from '@chulgo/domain';
 import { useMetricsQuery } from '../../api/metrics';
 import { QueryState } from '../../components/QueryState';
 import { Screen } from '../../components/Screen';
 import { Segmented } from '../../components/Segmented';
+import { useRefetchOnFocus } from '../../components/useRefetchOnFocus';
+import { useReturnToTop } from '../../components/useReturnToTop';
 import { Breakdowns } from './Breakdowns';
 import { Funnel } from './Funnel';
 import { MetricCards } from './MetricCards';
@@ -24,18 +26,15 @@ export function Dashboard() {
   const { t } = useTranslation();
   const [period, setPeriod] = useState<Period>('month');
   const query = useMetricsQuery(useDeferredValue(period));
-  const { currentData: metrics, refetch } = query;
-  // The tab stays mounted, and a request that arrives meanwhile refreshes only the feed.
-  useFocusEffect(
-    useCallback(() => {
-      refetch();
-    }, [refetch]),
-  );
+  const metrics = query.currentData;
+  const scroll = useReturnToTop<ScrollView>();
+  useRefetchOnFocus(query);
   return (
     <Screen
       title={t('common.tabs.dashboard')}
       subtitle={t(`dashboard.compared.${period}`)}
-      onRefresh={refetch}
+      query={query}
+      scrollRef={scroll}
       toolbar={
         <Segmented
           label={t('dashboard.period')}

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import type { ScrollView } from 'react-native';
 import { formatPhone } from '@chulgo/domain';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
@@ -8,6 +9,7 @@ import { ConfirmEmailCard } from '../../components/ConfirmEmailCard';
 import { LeaveAccountCard } from '../../components/LeaveAccountCard';
 import { Screen } from '../../components/Screen';
 import { useOtherApp } from '../../components/useOtherApp';
+import { useReturnToTop } from '../../components/useReturnToTop';
 import { useAppSelector } from '../../store/hooks';
 import { selectPushDenied } from '../../store/push';
 import { selectMe } from '../../store/session';
@@ -30,6 +32,7 @@ export function Profile() {
       ({ target, failure }) => target.kind === 'profile' && failure,
     ),
   );
+  const scroll = useReturnToTop<ScrollView>();
   const edit = () => navigation.navigate('EditProfile');
 
   return me ? (
@@ -37,6 +40,7 @@ export function Profile() {
       title={t('common.tabs.profile')}
       subtitle={`${me.email} · ${formatPhone(me.phone)}`}
       actions={<InboxButton />}
+      scrollRef={scroll}
     >
       {pushDenied && (
         <Banner

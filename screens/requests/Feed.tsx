@@ -1,10 +1,8 @@
-import { useScrollToTop } from '@react-navigation/native';
 import {
   memo,
   useCallback,
   useDeferredValue,
   useEffect,
-  useRef,
   useState,
   type Ref,
 } from 'react';
@@ -17,6 +15,7 @@ import {
 import type { FeedRow } from '@chulgo/domain';
 import { listWindow } from '../../components/listWindow';
 import { usePullToRefresh } from '../../components/usePullToRefresh';
+import { useReturnToTop } from '../../components/useReturnToTop';
 import { loadFeed } from '../../store/feed/load';
 import { selectFeedRows, selectFilter } from '../../store/feed/selectors';
 import { returnedToTop, scrolledAway } from '../../store/feed/slice';
@@ -101,13 +100,12 @@ export const Feed = memo(() => {
   const dispatch = useAppDispatch();
   const rows = useRows();
   const filter = useAppSelector(selectFilter);
-  const list = useRef<FlatList<FeedRow>>(null);
-  useScrollToTop(list);
+  const list = useReturnToTop<FlatList<FeedRow>>();
 
   const goToTop = useCallback(() => {
     list.current?.scrollToOffset({ offset: 0, animated: false });
     dispatch(returnedToTop());
-  }, [dispatch]);
+  }, [dispatch, list]);
   useEffect(goToTop, [goToTop, filter]);
 
   return (

@@ -1,8 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Banner } from '../../components/Banner';
 import { EmptyState } from '../../components/EmptyState';
-import { failureMessage } from '../../components/failures';
+import { FetchFailure } from '../../components/FetchFailure';
 import { Placeholder } from '../../components/Placeholder';
 import { QueryState } from '../../components/QueryState';
 import { selectOffline } from '../../store/connection';
@@ -13,20 +12,17 @@ import { spacing } from '../../theme';
 import { useFilter } from './useFilter';
 
 function LoadFailure({ of }: { of: LoadKind }) {
-  const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const failure = useAppSelector(({ feed }) => feed.failure);
-  return failure?.of === of && failure.code !== 'offline' ? (
-    <View style={styles.spaced}>
-      <Banner
-        tone="error"
-        message={failureMessage(failure)}
-        action={{
-          title: t('common.retry'),
-          onPress: () => dispatch(loadFeed(of)),
-        }}
-      />
-    </View>
+  return failure?.of === of ? (
+    <FetchFailure
+      query={{
+        error: failure,
+        isFetching: false,
+        refetch: () => dispatch(loadFeed(of)),
+      }}
+      style={styles.spaced}
+    />
   ) : null;
 }
 

@@ -1,4 +1,4 @@
-import { memo } from 'react';
+import { memo, type RefObject } from 'react';
 import { Controller } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -11,7 +11,13 @@ import { useFormat } from '../../i18n/useFormat';
 import { layout } from '../../styles';
 import type { FilterControl } from './useFilterForm';
 
-export const FilterFields = memo(({ control }: { control: FilterControl }) => {
+interface Props {
+  control: FilterControl;
+  /** Is told how far down the prices begin. Only they can be wrong. */
+  pricesTop: RefObject<number>;
+}
+
+export const FilterFields = memo(({ control, pricesTop }: Props) => {
   const { t } = useTranslation();
   const format = useFormat();
   const { SheetTextInput } = useDevice();
@@ -41,16 +47,23 @@ export const FilterFields = memo(({ control }: { control: FilterControl }) => {
           />
         )}
       />
-      {(['minPrice', 'maxPrice'] as const).map(name => (
-        <MoneyField
-          key={name}
-          as={SheetTextInput}
-          control={control}
-          name={name}
-          label={t(`requests.${name}`)}
-          placeholder={t('requests.noLimit')}
-        />
-      ))}
+      <View
+        style={layout.form}
+        onLayout={({ nativeEvent }) =>
+          (pricesTop.current = nativeEvent.layout.y)
+        }
+      >
+        {(['minPrice', 'maxPrice'] as const).map(name => (
+          <MoneyField
+            key={name}
+            as={SheetTextInput}
+            control={control}
+            name={name}
+            label={t(`requests.${name}`)}
+            placeholder={t('requests.noLimit')}
+          />
+        ))}
+      </View>
       <Controller
         control={control}
         name="region"

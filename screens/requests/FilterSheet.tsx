@@ -4,6 +4,7 @@ import {
   BottomSheetScrollView,
   type BottomSheetBackdropProps,
   type BottomSheetBackgroundProps,
+  type BottomSheetScrollViewMethods,
 } from '@gorhom/bottom-sheet';
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useRef } from 'react';
@@ -63,6 +64,8 @@ export function FilterSheet({ onClosed }: { onClosed(): void }) {
   const currentFilter = () => selectFilter(store.getState());
   const form = useFilterForm(currentFilter());
   const sheet = useRef<BottomSheetModal>(null);
+  const scroll = useRef<BottomSheetScrollViewMethods>(null);
+  const pricesTop = useRef(0);
 
   const close = useCallback(() => {
     Keyboard.dismiss();
@@ -85,10 +88,13 @@ export function FilterSheet({ onClosed }: { onClosed(): void }) {
     }, [close]),
   );
 
-  const apply = form.handleSubmit(chosen => {
-    store.dispatch(filterChanged({ ...currentFilter(), ...chosen }));
-    close();
-  });
+  const apply = form.handleSubmit(
+    chosen => {
+      store.dispatch(filterChanged({ ...currentFilter(), ...chosen }));
+      close();
+    },
+    () => scroll.current?.scrollTo({ y: pricesTop.current, animated: false }),
+  );
 
   return (
     <BottomSheetModal
@@ -123,11 +129,12 @@ export function FilterSheet({ onClosed }: { onClosed(): void }) {
           />
         </View>
         <BottomSheetScrollView
+          ref={scroll}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={layout.page}
         >
           <Deferred>
-            <FilterFields control={form.control} />
+            <FilterFields control={form.control} pricesTop={pricesTop} />
           </Deferred>
         </BottomSheetScrollView>
         <View style={[layout.buttons, layout.gutter, styles.footer]}>

@@ -49,7 +49,7 @@ export function RequestDetail({
         product: t(`labels.product.${request.productType}`),
         time: format.dateTime(request.createdAt),
       })}
-      onRefresh={query.refetch}
+      query={query}
       footer={<BidActions request={request} />}
     >
       {request.myBidStatus === 'submitted' && request.status === 'open' && (

@@ -18,7 +18,7 @@ export function ApplicationDetail({
     <Screen
       title={t('application.status')}
       subtitle={t('review.task')}
-      onRefresh={query.refetch}
+      query={query}
       footer={file && <Verdict file={file} />}
     >
       {file ? (

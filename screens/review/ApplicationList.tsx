@@ -1,10 +1,12 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import type { FlatList } from 'react-native';
 import type { Dealer } from '@chulgo/domain';
 import { useApplicationsInfiniteQuery } from '../../api/review';
 import { EmptyState } from '../../components/EmptyState';
 import { PagedList } from '../../components/PagedList';
 import { Screen } from '../../components/Screen';
+import { useReturnToTop } from '../../components/useReturnToTop';
 import { DealerCard } from './DealerCard';
 import { SignOutButton } from './SignOutButton';
 import { WaitingBadge } from './WaitingBadge';
@@ -39,6 +41,7 @@ export function ApplicationList() {
   const query = useApplicationsInfiniteQuery(undefined, {
     pollingInterval: useIsFocused() ? pollMs : 0,
   });
+  const list = useReturnToTop<FlatList<Dealer>>();
   return (
     <Screen
       title={t('common.tabs.applications')}
@@ -47,6 +50,7 @@ export function ApplicationList() {
       scroll={false}
     >
       <PagedList
+        ref={list}
         query={query}
         renderItem={renderApplication}
         empty={

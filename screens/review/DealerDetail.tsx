@@ -72,7 +72,7 @@ export function DealerDetail({
         query={{ ...history, refetch }}
         // Often it holds no control, and a keyboard must still scroll it.
         tabIndex={0}
-        ListHeaderComponent={<Summary file={file} />}
+        header={<Summary file={file} />}
         renderItem={({ item }) => <HistoryRow entry={item} />}
         empty={<Text color="muted">{t('review.history.empty')}</Text>}
       />

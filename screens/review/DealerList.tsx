@@ -1,7 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { formatPhone, type DealerStatus } from '@chulgo/domain';
+import type { FlatList } from 'react-native';
+import { formatPhone, type Dealer, type DealerStatus } from '@chulgo/domain';
 import { useDealersInfiniteQuery } from '../../api/review';
 import { Chip } from '../../components/Chip';
 import { ChipStrip } from '../../components/ChipStrip';
@@ -9,6 +10,7 @@ import { EmptyState } from '../../components/EmptyState';
 import { PagedList } from '../../components/PagedList';
 import { Screen } from '../../components/Screen';
 import { SearchField } from '../../components/SearchField';
+import { useReturnToTop } from '../../components/useReturnToTop';
 import { DealerCard } from './DealerCard';
 import { SignOutButton } from './SignOutButton';
 import { StatusBadge } from './StatusBadge';
@@ -33,6 +35,7 @@ export function DealerList() {
     setStatus(undefined);
   }
 
+  const list = useReturnToTop<FlatList<Dealer>>();
   return (
     <Screen
       title={t('common.tabs.dealers')}
@@ -60,6 +63,7 @@ export function DealerList() {
       }
     >
       <PagedList
+        ref={list}
         query={query}
         renderItem={({ item }) => (
           <DealerCard

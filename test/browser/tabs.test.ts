@@ -1,4 +1,5 @@
 import { expect, test } from 'vitest';
+import en from '../../i18n/en';
 import { usePhones } from '../support/browser';
 import { useServer } from '../support/server';
 
@@ -26,4 +27,26 @@ test('a tab keeps its place while another is open, and a second tap leads back t
   await tab('Requests').click();
   await phone.sees('Not bid yet');
   await phone.seesNo('White, please');
+});
+
+test('on a small phone, a tap on the open tab returns to its top, and a filter’s error is in view', async () => {
+  const phone = await openPhone({
+    as: await server.dealer(),
+    width: 320,
+    height: 568,
+  });
+  const tab = name => phone.page.getByRole('tab', { name }).click();
+  await tab('Profile');
+  await phone.text('Delete account').scrollIntoViewIfNeeded();
+  await tab('Profile');
+  await phone.seesUnscrolled('How customers see you');
+
+  await tab('Requests');
+  await phone.tap(/^Filters/);
+  await phone.fill({
+    [en.requests.minPrice]: '6000만',
+    [en.requests.maxPrice]: '3000만',
+  });
+  await phone.tap('Apply');
+  await phone.seesUnscrolled(en.errors.field.below_minimum_price);
 });
