@@ -1,4 +1,5 @@
 import { availableParallelism } from 'node:os';
+import pLimit from 'p-limit';
 
-/** How many passwords, or photos, are worked on at once. A burst of them must leave cores and threads for bids. */
-export const spareCores = availableParallelism() > 4 ? 2 : 1;
+/** Passwords and photos take turns here, so that a burst of either leaves the other cores for bids. */
+export const onSpareCore = pLimit(availableParallelism() > 4 ? 2 : 1);

@@ -1,8 +1,7 @@
 import { Injectable } from '@nestjs/common';
 import { hash, verify } from '@node-rs/argon2';
-import pLimit from 'p-limit';
 import { invalid, Refusal } from '../http/refusal';
-import { spareCores } from '../spareCores';
+import { onSpareCore } from '../spareCores';
 import { isCommonPassword } from './commonPasswords';
 
 // Argon2id is the library's default algorithm.
@@ -11,8 +10,6 @@ const maxWaiting = 200;
 
 @Injectable()
 export class Hasher {
-  private readonly limit = pLimit(spareCores);
-
   async hashNew(password: string): Promise<string> {
     if (isCommonPassword(password)) {
       throw invalid({ password: 'password_common' });
@@ -30,8 +27,8 @@ export class Hasher {
   }
 
   private inTurn<Result>(work: () => Promise<Result>): Promise<Result> {
-    return this.limit.pendingCount < maxWaiting
-      ? this.limit(work)
+    return onSpareCore.pendingCount < maxWaiting
+      ? onSpareCore(work)
       : Promise.reject(new Refusal('unavailable', { retryAfterSeconds: 5 }));
   }
 }

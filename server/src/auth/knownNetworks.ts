@@ -1,17 +1,31 @@
-import { eq } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
+import { prepared } from '../db/prepared';
 import { knownNetworks } from '../db/schema';
 import type { Transaction } from '../db/transaction';
 import { fingerprint } from './tokens';
+
+const key = sql.placeholder('key');
+
+const insertNetwork = prepared(db =>
+  db
+    .insert(knownNetworks)
+    .values({ key, accountId: sql.placeholder('accountId') })
+    .onConflictDoNothing(),
+);
+
+const selectNetwork = prepared(db =>
+  db
+    .select({ key: knownNetworks.key })
+    .from(knownNetworks)
+    .where(eq(knownNetworks.key, key)),
+);
 
 export function rememberNetwork(
   tx: Transaction,
   accountId: string,
   network: string,
 ) {
-  return tx
-    .insert(knownNetworks)
-    .values({ key: fingerprint(accountId, network), accountId })
-    .onConflictDoNothing();
+  return insertNetwork(tx, { key: fingerprint(accountId, network), accountId });
 }
 
 /** Asks the database even when there is no account, so that both take as long. */
@@ -20,6 +34,8 @@ export async function isKnownNetwork(
   accountId: string | undefined,
   network: string,
 ): Promise<boolean> {
-  const key = fingerprint(accountId ?? '', network);
-  return (await tx.$count(knownNetworks, eq(knownNetworks.key, key))) > 0;
+  const rows = await selectNetwork(tx, {
+    key: fingerprint(accountId ?? '', network),
+  });
+  return rows.length > 0;
 }

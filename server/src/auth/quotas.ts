@@ -1,5 +1,6 @@
 import { and, desc, eq, gt, sql } from 'drizzle-orm';
 import { now } from '../db/clock';
+import { prepared } from '../db/prepared';
 import { attempts, type CodeUse } from '../db/schema';
 import type { Transaction } from '../db/transaction';
 import { Refusal } from '../http/refusal';
@@ -38,20 +39,29 @@ export const quotas = {
   }),
 };
 
+const selectBlocking = prepared(db =>
+  db
+    .select({
+      seconds: sql<number>`ceil(extract(epoch from ${attempts.expiresAt} - ${now}))::integer`,
+    })
+    .from(attempts)
+    .where(
+      and(
+        eq(attempts.key, sql.placeholder('key')),
+        gt(attempts.expiresAt, now),
+      ),
+    )
+    .orderBy(desc(attempts.expiresAt))
+    .offset(sql.placeholder('allowed'))
+    .limit(1),
+);
+
 /** Zero while the quota has room. */
 export async function secondsUntilRoom(
   tx: Transaction,
   { key, max }: Quota,
 ): Promise<number> {
-  const [blocking] = await tx
-    .select({
-      seconds: sql<number>`ceil(extract(epoch from ${attempts.expiresAt} - ${now}))::integer`,
-    })
-    .from(attempts)
-    .where(and(eq(attempts.key, key), gt(attempts.expiresAt, now)))
-    .orderBy(desc(attempts.expiresAt))
-    .offset(max - 1)
-    .limit(1);
+  const [blocking] = await selectBlocking(tx, { key, allowed: max - 1 });
   return blocking?.seconds ?? 0;
 }
 

@@ -6,7 +6,7 @@ import PQueue from 'p-queue';
 import type { Metadata } from 'sharp';
 import { limits } from '@chulgo/domain';
 import { Refusal } from '../http/refusal';
-import { spareCores } from '../spareCores';
+import { onSpareCore } from '../spareCores';
 import { convert, inspect, type Photo } from './convert';
 import { shrinkApart } from './shrinkApart';
 import type { Upload } from './upload';
@@ -36,7 +36,8 @@ function isHeavy({ format, isProgressive, width, height }: Metadata): boolean {
  */
 @Injectable()
 export class Converter {
-  private readonly light = new PQueue({ concurrency: spareCores });
+  // Photos wait here rather than for the core, so a sign-in is never behind all of them.
+  private readonly light = new PQueue({ concurrency: onSpareCore.concurrency });
   private readonly heavy = new PQueue({ concurrency: 1 });
 
   get waiting(): number {
@@ -51,7 +52,7 @@ export class Converter {
       ? this.inTurn(this.heavy, upload, () =>
           shrinkApart(path, header).then(convert),
         )
-      : this.inTurn(this.light, upload, () => convert(path));
+      : this.inTurn(this.light, upload, () => onSpareCore(convert, path));
   }
 
   private inTurn(
