@@ -1,4 +1,4 @@
-import { and, eq, isNull } from 'drizzle-orm';
+import { and, eq, isNull, type Placeholder } from 'drizzle-orm';
 import { dealerSchema, meSchema } from '@chulgo/domain';
 import { accounts, callerId } from '../db/schema';
 import { columnsIn, mediaPathOf } from '../db/select';
@@ -18,5 +18,5 @@ export const notDeleted = isNull(accounts.deletedAt);
 
 export const hasId = (id: string) => and(eq(accounts.id, id), notDeleted);
 
-export const hasEmail = (email: string) =>
+export const hasEmail = (email: Placeholder) =>
   and(eq(accounts.email, email), notDeleted);

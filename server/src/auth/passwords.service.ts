@@ -62,7 +62,7 @@ export class Passwords {
   }
 
   private async admit(tx: Transaction, email: string, network: string) {
-    const [holder] = await selectHolder(tx, email);
+    const [holder] = await selectHolder(tx, { email });
     const counted: Quota[] = [quotas.wrongPasswords(email, network)];
     if (!(await isKnownNetwork(tx, holder?.id, network))) {
       counted.push(quotas.wrongPasswordsFromNewNetworks(email));
