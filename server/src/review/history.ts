@@ -33,6 +33,7 @@ export async function readHistory(
   dealerId: string,
   { cursor, limit }: PageQuery,
 ): Promise<Page<HistoryEntry>> {
+  const position = positionOf(cursor);
   const isTheirs = eq(deals.dealerId, dealerId);
   const itsRequest = eq(requests.id, deals.requestId);
   // One stage at a time, because the index is in order of time only within a stage.
@@ -48,13 +49,7 @@ export async function readHistory(
       })
       .from(deals)
       .innerJoin(requests, itsRequest)
-      .where(
-        and(
-          isTheirs,
-          eq(deals.stage, stage),
-          byEnding.after(positionOf(cursor)),
-        ),
-      )
+      .where(and(isTheirs, eq(deals.stage, stage), byEnding.after(position)))
       .orderBy(...byEnding.order)
       .limit(limit + 1);
   const kinds = await Promise.all([
@@ -62,10 +57,7 @@ export async function readHistory(
       .select(columnsIn(accountEvents, historyEntrySchema))
       .from(accountEvents)
       .where(
-        and(
-          eq(accountEvents.accountId, dealerId),
-          byEvent.after(positionOf(cursor)),
-        ),
+        and(eq(accountEvents.accountId, dealerId), byEvent.after(position)),
       )
       .orderBy(...byEvent.order)
       .limit(limit + 1),
@@ -78,7 +70,7 @@ export async function readHistory(
       })
       .from(deals)
       .innerJoin(requests, itsRequest)
-      .where(and(isTheirs, byWin.after(positionOf(cursor))))
+      .where(and(isTheirs, byWin.after(position)))
       .orderBy(...byWin.order)
       .limit(limit + 1),
     endings('delivered'),
