@@ -58,7 +58,7 @@ export const requests = pgTable(
       .on(table.deadline)
       .where(sql`status = 'closed'`),
     index().on(table.brand, table.createdAt),
-    // All that a dashboard asks about a bid's request, in a fifth of the table's pages.
+    // All that a dashboard asks about a bid's request, in far fewer pages than the table.
     index('requests_for_metrics').on(
       table.id,
       table.createdAt,
